@@ -1,0 +1,17 @@
+import { PRIORITIES } from "./schemas";
+
+/** Orders by dueAt with undated tasks last, then by descending priority, then by creation. */
+export function compareTasks(first, second) {
+  return (
+    compareTimestamps(first.dueAt, second.dueAt) ||
+    PRIORITIES.indexOf(second.priority) - PRIORITIES.indexOf(first.priority) ||
+    compareTimestamps(first.createdAt, second.createdAt)
+  );
+}
+
+function compareTimestamps(first, second) {
+  if (first === second) return 0;
+  if (first === null) return 1;
+  if (second === null) return -1;
+  return first < second ? -1 : 1;
+}

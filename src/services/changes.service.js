@@ -1,0 +1,33 @@
+import { syncNotifications } from "./notifications.service";
+
+/**
+ * A topic names data that a write can change and a reader can watch. "tasks" covers subtasks, and "sessions" covers
+ * saved laps. "clock" has no table: it is published at midnight and when the app returns to the foreground.
+ */
+export const ALL_TOPICS = ["categories", "tasks", "sessions", "alarms", "notes", "todos", "settings", "timer", "clock"];
+
+const NOTIFICATION_TOPICS = ["tasks", "alarms", "timer", "settings", "clock"];
+
+function hasCommonTopic(firstTopics, secondTopics) {
+  return firstTopics.some((topic) => secondTopics.includes(topic));
+}
+
+/** Runs write(tx) in a transaction and returns its result. Only a committed write is published. */
+export async function commitChange(context, topics, write) {
+  const result = await context.db.runTransaction(write);
+  await publishChange(context, topics);
+  return result;
+}
+
+/** Reloads the stores and queries that watch these topics, and updates the scheduled notifications. */
+export async function publishChange(context, topics) {
+  await Promise.all([
+    context.changes.emit(topics),
+    hasCommonTopic(topics, NOTIFICATION_TOPICS) && syncNotifications(context),
+  ]);
+}
+
+/** Calls listener after each change to one of topics. Returns the function that unsubscribes. */
+export function watchTopics(context, topics, listener) {
+  return context.changes.subscribe((changedTopics) => hasCommonTopic(topics, changedTopics) && listener());
+}

@@ -1,0 +1,22 @@
+import { prepareDatabase } from "@/db/connection";
+import { createQueue } from "@/domain/queue";
+import { createEmitter } from "./emitter";
+
+export { SchemaVersionError } from "@/db/migrations";
+
+/** Opens the database and returns the context that every service function takes as its first parameter. */
+export async function openContext(platform) {
+  return {
+    platform,
+    db: await prepareDatabase(await platform.openDatabase()),
+    /** Emits the topics of each committed write. */
+    changes: createEmitter(),
+    /** Emits null after a notification sync succeeds, and the error after one fails. */
+    syncResults: createEmitter(),
+    enqueueSync: createQueue(),
+  };
+}
+
+export function closeContext(context) {
+  return context.db.close();
+}

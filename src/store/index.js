@@ -1,0 +1,20 @@
+import { createCategoriesStore } from "./categories.store";
+import { createNotificationsStore } from "./notifications.store";
+import { createOverlaysStore } from "./overlays.store";
+import { createProgressStore } from "./progress.store";
+import { createSettingsStore } from "./settings.store";
+import { createSnackbarsStore } from "./snackbars.store";
+import { createTasksStore } from "./tasks.store";
+
+/** Resolves to the stores of one app instance, loaded with what the first screen needs. */
+export async function createStores(context) {
+  return {
+    settings: await createSettingsStore(context),
+    categories: await createCategoriesStore(context),
+    tasks: await createTasksStore(context),
+    progress: await createProgressStore(context),
+    notifications: await createNotificationsStore(context),
+    overlays: createOverlaysStore(),
+    snackbars: createSnackbarsStore(),
+  };
+}
