@@ -1,0 +1,26 @@
+import { Stack } from "expo-router";
+import { RenderErrorScreen } from "@/components/shell/RenderErrorScreen";
+import { DialogHost } from "@/components/ui/DialogHost";
+import { useClockChanges } from "@/hooks/useClockChanges";
+import { useNativeColorScheme } from "@/hooks/useNativeColorScheme";
+import { useNotificationRouting } from "@/hooks/useNotificationRouting";
+import { useTheme } from "@/hooks/useTheme";
+
+export const ErrorBoundary = RenderErrorScreen;
+
+/** Puts the tabs under a screen that a link opens directly, so that Back has somewhere to go. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function RootLayout() {
+  const { colors } = useTheme();
+  useNativeColorScheme();
+  useClockChanges();
+  useNotificationRouting();
+
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+      <DialogHost />
+    </>
+  );
+}

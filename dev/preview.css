@@ -1,0 +1,25 @@
+html {
+  background: #94a3b8;
+}
+
+/* The transform makes the body the containing block of modals, which keeps them in the phone-width column. */
+body {
+  margin: 0 auto;
+  transform: translateZ(0);
+}
+
+@media (min-width: 900px) {
+  body {
+    max-width: 390px;
+  }
+}
+
+* {
+  outline: none;
+  scrollbar-width: none;
+}
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

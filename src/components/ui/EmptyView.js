@@ -1,0 +1,34 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useTheme } from "@/hooks/useTheme";
+import { IconTile } from "./IconTile";
+import { Text } from "./Text";
+
+/** Fills a screen that has nothing to list: an empty, no-results or error state. children are its actions. */
+export function EmptyView({ icon, tone = "accent", title, message, children }) {
+  const { primary } = useTheme().tones[tone];
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <View style={[styles.outerHalo, { backgroundColor: `${primary}12` }]}>
+        <View style={[styles.innerHalo, { backgroundColor: `${primary}22` }]}>
+          <IconTile icon={icon} tone={tone} size={64} />
+        </View>
+      </View>
+      <Text role="heading" variant="title" isCentered style={styles.text}>
+        {title}
+      </Text>
+      <Text color="textSecondary" isCentered style={styles.text}>
+        {message}
+      </Text>
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 8, padding: 24, paddingBottom: 48 },
+  outerHalo: { padding: 20, borderRadius: 50, marginBottom: 16 },
+  innerHalo: { padding: 18, borderRadius: 34 },
+  text: { maxWidth: 310 },
+  actions: { gap: 4, marginTop: 16 },
+});

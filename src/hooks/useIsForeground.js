@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from "react";
+import { usePlatform } from "./useApp";
+
+export function useIsForeground() {
+  const { appState } = usePlatform();
+  return useSyncExternalStore(appState.subscribe, appState.isForeground);
+}

@@ -1,0 +1,6 @@
+import { test } from "../helpers/browserTest";
+
+test("unknown route", async ({ openApp, captureScreen }) => {
+  await openApp("/missing");
+  await captureScreen("shell-not-found");
+});
