@@ -1,4 +1,21 @@
-import { PRIORITIES } from "./schemas";
+import { PRIORITIES, taskSchema } from "./schemas";
+import { toTimestamp } from "./time";
+import { parseEntity } from "./validation";
+
+/** Returns an open task with defaults for the omitted fields, or throws a ValidationError. */
+export function buildNewTask({ nowMs, ...fields }) {
+  const now = toTimestamp(nowMs);
+  return parseEntity(taskSchema, {
+    notes: "",
+    priority: "medium",
+    ...fields,
+    status: "open",
+    completedAt: null,
+    hasSuccessor: false,
+    createdAt: now,
+    updatedAt: now,
+  });
+}
 
 /** Orders by dueAt with undated tasks last, then by descending priority, then by creation. */
 export function compareTasks(first, second) {

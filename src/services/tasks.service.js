@@ -1,8 +1,8 @@
-import { upsertRows } from "@/db/rows.queries";
+import { selectRow, upsertRows } from "@/db/rows.queries";
 import { tasksTable } from "@/db/tables";
 import { selectOpenTaskSummaries, selectTaskSummary } from "@/db/tasks.queries";
 import { taskSchema } from "@/domain/schemas";
-import { compareTasks } from "@/domain/tasks";
+import { buildNewTask, compareTasks } from "@/domain/tasks";
 import { toTimestamp } from "@/domain/time";
 import { parseEntity } from "@/domain/validation";
 import { commitChange } from "./changes.service";
@@ -18,16 +18,15 @@ export async function getTaskSummary(context, { taskId }) {
 }
 
 export async function createTask(context, fields) {
-  const now = toTimestamp(Date.now());
-  const task = parseEntity(taskSchema, {
-    notes: "",
-    priority: "medium",
-    ...fields,
-    id: context.platform.createId(),
-    status: "open",
-    createdAt: now,
-    updatedAt: now,
-  });
+  const task = buildNewTask({ ...fields, id: context.platform.createId(), nowMs: Date.now() });
   await commitChange(context, ["tasks"], (tx) => upsertRows(tx, tasksTable, [task]));
   return task;
+}
+
+export function setTaskEstimate(context, taskId, estimateMin) {
+  return commitChange(context, ["tasks"], async (tx) => {
+    const task = await selectRow(tx, tasksTable, taskId);
+    const updatedAt = toTimestamp(Date.now());
+    await upsertRows(tx, tasksTable, [parseEntity(taskSchema, { ...task, estimateMin, updatedAt })]);
+  });
 }
