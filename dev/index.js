@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import { loadAsync } from "expo-font";
 import { App } from "@/App";
 import { FONT_FAMILIES } from "@/theme/typography";
+import { cancelClickAfterDrag } from "./cancelClickAfterDrag";
 import { createPreviewPlatform } from "./platform";
 import "./preview.css";
 
@@ -15,4 +16,5 @@ loadAsync({
   [FONT_FAMILIES.bold]: require("../assets/fonts/Inter-Bold.ttf"),
 });
 
+cancelClickAfterDrag();
 registerRootComponent(() => <App platform={platform} />);
