@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { isSameYear } from "date-fns/isSameYear";
-import { padTwoDigits } from "@/domain/time";
+import { padTwoDigits, toWholeMinutes } from "@/domain/time";
 
 const DATE_STYLES = {
   weekdayNarrow: { weekday: "narrow" },
@@ -15,6 +15,9 @@ const DATE_STYLES = {
 };
 
 const RELATIVE_DAY_KEYS = { "-1": "common.yesterday", 0: "common.today", 1: "common.tomorrow" };
+
+/** From this length on, formatStudyTime omits the seconds. */
+const WHOLE_MINUTES_THRESHOLD_MIN = 10;
 
 /** An instant parameter accepts a Date, epoch milliseconds or a stored timestamp. */
 export function createFormatters({ t, languageTag, uses24HourClock }) {
@@ -72,6 +75,14 @@ export function createFormatters({ t, languageTag, uses24HourClock }) {
     return `${formatDay(instant, nowMs)}, ${formatTime(instant)}`;
   }
 
+  /** Returns "8 Jan – 14 Jan", with years unless both days are in the year of nowMs. One day is shown once. */
+  function formatDateRange(firstInstant, lastInstant, nowMs) {
+    const style = isSameYear(firstInstant, nowMs) && isSameYear(lastInstant, nowMs) ? "dayMonth" : "dayMonthYear";
+    const firstDay = formatDate(firstInstant, style);
+    const lastDay = formatDate(lastInstant, style);
+    return firstDay === lastDay ? firstDay : `${firstDay} – ${lastDay}`;
+  }
+
   /** Returns "130 min". */
   function formatMinutes(minutes) {
     return t("common.minutes", { minutes });
@@ -85,14 +96,24 @@ export function createFormatters({ t, languageTag, uses24HourClock }) {
     return t(minutes === 0 ? "common.hours" : "common.hoursMinutes", { hours, minutes });
   }
 
+  /** Returns "42 s", "1 min 35 s" or "2 h 10 min". */
+  function formatStudyTime(totalSec) {
+    const minutes = toWholeMinutes(totalSec);
+    const seconds = totalSec % 60;
+    if (seconds === 0 || minutes >= WHOLE_MINUTES_THRESHOLD_MIN) return formatDuration(minutes);
+    return t(minutes === 0 ? "common.seconds" : "common.minutesSeconds", { minutes, seconds });
+  }
+
   return {
     formatDate,
+    formatDateRange,
     formatDateTime,
     formatDay,
     formatDuration,
     formatMinutes,
     formatNumber,
     formatShortDay,
+    formatStudyTime,
     formatTime,
     formatTimeParts,
     formatWeekday,

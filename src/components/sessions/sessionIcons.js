@@ -1,0 +1,1 @@
+export const SESSION_ICONS = { pomodoro: "timer-outline", stopwatch: "stopwatch-outline" };
