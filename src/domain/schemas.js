@@ -1,6 +1,6 @@
-import { parseISO } from "date-fns/parseISO";
 import * as v from "valibot";
 import { MAX_LENGTH, RANGE } from "./limits";
+import { isCalendarDate, normalizeTimestamp } from "./timestamps";
 
 /** In ascending order of importance. */
 export const PRIORITIES = ["low", "medium", "high", "urgent"];
@@ -11,12 +11,8 @@ export const WEEK_STARTS = ["mon", "sun"];
 
 const id = v.pipe(v.string(), v.nonEmpty());
 const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-const timestamp = v.pipe(
-  v.string(),
-  v.transform((value) => parseISO(value)),
-  v.date(),
-  v.transform((date) => date.toISOString()),
-);
+// The second v.string() rejects the null that normalizeTimestamp returns for invalid text.
+export const timestamp = v.pipe(v.string(), v.transform(normalizeTimestamp), v.string());
 
 const allowNull = (schema) => v.nullish(schema, null);
 const defineText = (maxLength) => v.pipe(v.string(), v.maxLength(maxLength));
@@ -67,7 +63,7 @@ export const sessionSchema = v.object({
   endedAt: timestamp,
   durationSec: count,
   completed: v.boolean(),
-  localDate: allowNull(v.pipe(v.string(), v.isoDate())),
+  localDate: allowNull(v.pipe(v.string(), v.check(isCalendarDate))),
   updatedAt: allowNull(timestamp),
 });
 
