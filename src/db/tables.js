@@ -25,6 +25,9 @@ function defineTable(name, fields, { booleanFields = [], jsonFields = [], search
 
   return {
     name,
+    fields,
+    booleanFields,
+    jsonFields,
     columns: writtenFields.map(toColumn),
     selectList: fields.map((field) => `${name}.${toColumn(field)} AS "${field}"`).join(", "),
     /** Returns an entity's values in the order of columns. */

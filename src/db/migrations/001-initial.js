@@ -126,7 +126,8 @@ CREATE TABLE settings (
   week_start TEXT NOT NULL DEFAULT 'mon' CHECK (week_start IN ('mon', 'sun')),
   daily_goal_min INTEGER NOT NULL DEFAULT 120 CHECK (daily_goal_min BETWEEN 5 AND 720),
   language TEXT NOT NULL DEFAULT 'system',
-  last_exported_at TEXT
+  last_exported_at TEXT,
+  snapshot_fingerprint TEXT
 ) STRICT;
 INSERT INTO settings (id) VALUES (1);
 
