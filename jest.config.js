@@ -1,5 +1,10 @@
 const sharedConfig = {
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    // Jest's resolver misreads the "./*/*" pattern in this package's exports, so Node resolves its subpaths.
+    "^chrono-node/en$": require.resolve("chrono-node/en"),
+    "^chrono-node/fr$": require.resolve("chrono-node/fr"),
+  },
   modulePathIgnorePatterns: ["<rootDir>/dev/dist"],
   testEnvironment: "<rootDir>/test/helpers/TimeZoneEnvironment.js",
 };
