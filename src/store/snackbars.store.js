@@ -9,10 +9,11 @@ export function createSnackbarsStore() {
   return createStore((set, get) => ({
     snackbars: [],
 
-    /** Shows { message, onUndo }. onUndo is optional. */
+    /** Shows { message, onUndo, group }. Only message is required. A snackbar replaces the one of its group. */
     showSnackbar(snackbar) {
       const id = nextId++;
-      set({ snackbars: [...get().snackbars, { ...snackbar, id }] });
+      const otherSnackbars = get().snackbars.filter(({ group }) => !group || group !== snackbar.group);
+      set({ snackbars: [...otherSnackbars, { ...snackbar, id }] });
       setTimeout(() => get().hideSnackbar(id), SNACKBAR_TIMEOUT_MS);
     },
 
