@@ -22,6 +22,13 @@ export async function selectSessionSummaries(db, { taskId, limit }) {
   return rows.map((row) => ({ ...row, completed: row.completed === 1 }));
 }
 
+export function selectTaskSessionTotals(db, taskId) {
+  return db.getFirst(
+    "SELECT count(*) AS sessionCount, coalesce(sum(duration_sec), 0) AS totalSec FROM sessions WHERE task_id = ?",
+    [taskId],
+  );
+}
+
 export function selectSessionLaps(db, sessionId) {
   return selectRows(db, lapsTable, 'WHERE session_id = ? ORDER BY "index"', [sessionId]);
 }
