@@ -2,9 +2,21 @@ import { syncNotifications } from "./notifications.service";
 
 /**
  * A topic names data that a write can change and a reader can watch. "tasks" covers subtasks, and "sessions" covers
- * saved laps. "clock" has no table: it is published at midnight and when the app returns to the foreground.
+ * saved laps. "stopwatch" is the part of the timer that no notification depends on: its time and unsaved laps.
+ * "clock" has no table: it is published at midnight and when the app returns to the foreground.
  */
-export const ALL_TOPICS = ["categories", "tasks", "sessions", "alarms", "notes", "todos", "settings", "timer", "clock"];
+export const ALL_TOPICS = [
+  "categories",
+  "tasks",
+  "sessions",
+  "alarms",
+  "notes",
+  "todos",
+  "settings",
+  "timer",
+  "stopwatch",
+  "clock",
+];
 
 const NOTIFICATION_TOPICS = ["tasks", "alarms", "timer", "settings", "clock"];
 

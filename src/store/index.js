@@ -5,6 +5,7 @@ import { createProgressStore } from "./progress.store";
 import { createSettingsStore } from "./settings.store";
 import { createSnackbarsStore } from "./snackbars.store";
 import { createTasksStore } from "./tasks.store";
+import { createTimerStore } from "./timer.store";
 
 /** Resolves to the stores of one app instance, loaded with what the first screen needs. */
 export async function createStores(context) {
@@ -12,6 +13,7 @@ export async function createStores(context) {
     settings: await createSettingsStore(context),
     categories: await createCategoriesStore(context),
     tasks: await createTasksStore(context),
+    timer: await createTimerStore(context),
     progress: await createProgressStore(context),
     notifications: await createNotificationsStore(context),
     overlays: createOverlaysStore(),
