@@ -1,29 +1,21 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
-import { useAppStore } from "./useApp";
-import { useLocale } from "./useLocale";
+import { useDiscardConfirmation } from "./useDiscardConfirmation";
 
 /**
  * Asks before an editor with unsaved changes closes, by any means. Returns allowExit, which the editor calls after a
  * save or delete and before it navigates.
+ *
+ * An editor that autosaves passes saveChanges, which runs first. The question follows only if it resolves to false.
  */
-export function useDiscardGuard(hasUnsavedChanges) {
-  const { t } = useLocale();
+export function useDiscardGuard(hasUnsavedChanges, saveChanges) {
   const navigation = useNavigation();
-  const requestConfirmation = useAppStore("overlays", (state) => state.requestConfirmation);
+  const confirmDiscard = useDiscardConfirmation();
   const isExitAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const shouldExit =
-      isExitAllowed.current ||
-      (await requestConfirmation({
-        title: t("common.discard.title"),
-        message: t("common.discard.message"),
-        confirmLabel: t("common.discard.confirm"),
-        cancelLabel: t("common.discard.cancel"),
-        isDestructive: true,
-      }));
+    const shouldExit = isExitAllowed.current || (await saveChanges?.()) || (await confirmDiscard());
     if (shouldExit) navigation.dispatch(data.action);
   });
 

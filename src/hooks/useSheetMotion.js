@@ -18,6 +18,8 @@ export function useSheetMotion(onClosed) {
     offsetY.set(withTiming(0, SLIDE_IN));
   }, [offsetY]);
 
+  const slideIn = () => offsetY.set(withTiming(0, SLIDE_IN));
+
   const slideOut = () => {
     "worklet";
     offsetY.set(
@@ -38,5 +40,5 @@ export function useSheetMotion(onClosed) {
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   const backdropStyle = useAnimatedStyle(() => ({ opacity: 1 - offsetY.get() / height }));
 
-  return { dragGesture, panelStyle, backdropStyle, slideOut };
+  return { dragGesture, panelStyle, backdropStyle, slideIn, slideOut };
 }

@@ -1,4 +1,5 @@
 import { useCallback } from "react";
+import { Keyboard } from "react-native";
 import { useAction } from "./useAction";
 import { useAppStore } from "./useApp";
 import { useLocale } from "./useLocale";
@@ -15,6 +16,8 @@ export function useUndoableDelete(deleteFunction, restoreFunction, message) {
 
   const run = useCallback(
     async (...args) => {
+      // An open keyboard would cover the snackbar.
+      Keyboard.dismiss();
       const result = await runDelete(...args);
 
       async function handleUndo() {

@@ -49,7 +49,11 @@ export function CategoryEditorSheet({ category, onClose }) {
   }
 
   return (
-    <BottomSheet title={t(isNew ? "categories.new" : "categories.edit")} onClose={onClose}>
+    <BottomSheet
+      title={t(isNew ? "categories.new" : "categories.edit")}
+      hasUnsavedChanges={name !== category.name || color !== category.color}
+      onClose={onClose}
+    >
       <TextField
         icon="pricetag"
         iconColor={getHexTone(color).primary}

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useState } from "react";
 import { AddField } from "@/components/ui/AddField";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
@@ -14,6 +15,7 @@ export function CategoryPickerSheet({ categoryId, onSelect, onClose }) {
   const { t } = useLocale();
   const { colors, getHexTone } = useTheme();
   const categories = useAppStore("categories", (state) => state.categories);
+  const [newName, setNewName] = useState("");
   const options = [
     { value: null, label: t("categories.none"), dotColor: colors.border },
     ...categories.map(({ id, name, color }) => ({ value: id, label: name, dotColor: getHexTone(color).primary })),
@@ -30,14 +32,15 @@ export function CategoryPickerSheet({ categoryId, onSelect, onClose }) {
   }
 
   return (
-    <BottomSheet title={t("categories.pickerTitle")} onClose={onClose}>
+    <BottomSheet title={t("categories.pickerTitle")} hasUnsavedChanges={newName !== ""} onClose={onClose}>
       {/* Above the list, so that the keyboard cannot push it out of view however many categories there are. */}
       <AddField
         serviceFunction={findOrCreateCategory}
         label={t("categories.new")}
-        placeholder={t("categories.new")}
         submitLabel={t("categories.add")}
+        value={newName}
         maxLength={MAX_LENGTH.categoryName}
+        setValue={setNewName}
         onAdded={handleSelect}
       />
       <ChoiceList options={options} value={categoryId} onSelect={handleSelect} />

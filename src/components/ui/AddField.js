@@ -1,34 +1,35 @@
-import { useState } from "react";
 import { useAction } from "@/hooks/useAction";
 import { IconButton } from "./IconButton";
 import { TextField } from "./TextField";
 
 /**
- * Calls serviceFunction(context, text) on Enter or its submit button, passes the result to onAdded and keeps focus.
- * children is a trailing control that is shown while the field is empty.
+ * Calls serviceFunction(context, value) on Enter or its submit button, passes the result to onAdded and keeps focus.
+ * value and setValue are a useState pair. label is also the placeholder, and children is a trailing control that is
+ * shown while the field is empty.
  */
-export function AddField({ serviceFunction, submitLabel, onAdded, children, ...fieldProps }) {
-  const [text, setText] = useState("");
+export function AddField({ serviceFunction, label, submitLabel, value, setValue, onAdded, children, ...fieldProps }) {
   const addAction = useAction(serviceFunction);
 
-  function handleChangeText(nextText) {
-    setText(nextText);
+  function handleChangeText(text) {
+    setValue(text);
     addAction.clearError();
   }
 
   async function handleSubmit() {
     // Clearing before the write keeps the keystrokes that arrive during it, and a second Enter adds no duplicate.
-    setText("");
-    const { isSuccess, value } = await addAction.run(text);
-    if (isSuccess) onAdded?.(value);
-    else setText((laterText) => `${text} ${laterText}`.trim());
+    setValue("");
+    const result = await addAction.run(value);
+    if (result.isSuccess) onAdded(result.value);
+    else setValue((currentValue) => `${value} ${currentValue}`.trim());
   }
 
   return (
     <TextField
       icon="add"
       iconColor="primary"
-      value={text}
+      label={label}
+      placeholder={label}
+      value={value}
       errorMessage={addAction.errorMessage}
       enterKeyHint="done"
       submitBehavior="submit"
@@ -37,7 +38,7 @@ export function AddField({ serviceFunction, submitLabel, onAdded, children, ...f
       onSubmitEditing={handleSubmit}
       {...fieldProps}
     >
-      {text ? (
+      {value ? (
         <IconButton icon="arrow-up-circle" iconSize={30} color="primary" label={submitLabel} onPress={handleSubmit} />
       ) : (
         children

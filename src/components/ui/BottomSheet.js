@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppStore } from "@/hooks/useApp";
+import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
 import { useLocale } from "@/hooks/useLocale";
 import { useSheetMotion } from "@/hooks/useSheetMotion";
 import { useStyles } from "@/hooks/useTheme";
@@ -19,17 +20,24 @@ import { Text } from "./Text";
  * sheet that opens another renders it among its children.
  *
  * children scroll by default. With hasOwnList, the sheet takes the full height and children bring their own list.
+ * With hasUnsavedChanges, a dismissal asks first.
  */
-export function BottomSheet({ title, hasOwnList = false, onClose, children }) {
+export function BottomSheet({ title, hasOwnList = false, hasUnsavedChanges = false, onClose, children }) {
   const { t } = useLocale();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const { dragGesture, panelStyle, backdropStyle, slideOut } = useSheetMotion(onClose);
+  const { dragGesture, panelStyle, backdropStyle, slideIn, slideOut } = useSheetMotion(handleSlideOutEnd);
+  const confirmDiscard = useDiscardConfirmation();
   const sheetId = useId();
   const registerSheet = useAppStore("overlays", (state) => state.registerSheet);
   const handleForcedClose = useEffectEvent(onClose);
 
   useEffect(() => registerSheet({ id: sheetId, close: () => handleForcedClose() }), [registerSheet, sheetId]);
+
+  async function handleSlideOutEnd() {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+    else slideIn();
+  }
 
   function handleDismiss() {
     Keyboard.dismiss();

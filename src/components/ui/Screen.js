@@ -4,9 +4,9 @@ import { ScreenFrame } from "./ScreenFrame";
 import { Snackbars } from "./Snackbars";
 
 /** The root of a route. isTab leaves the bottom inset to the tab bar; footer is a bar pinned to the bottom. */
-export function Screen({ isTab = false, fab, footer, children }) {
+export function Screen({ isTab = false, backgroundColor, fab, footer, children }) {
   return (
-    <ScreenFrame hasBottomInset={!isTab} footer={footer}>
+    <ScreenFrame hasBottomInset={!isTab} backgroundColor={backgroundColor} footer={footer}>
       {children}
       <View style={styles.floating}>
         {fab}

@@ -4,7 +4,7 @@ import { useStyles } from "@/hooks/useTheme";
 import { MAX_CONTENT_WIDTH } from "@/theme/metrics";
 
 /** The background, safe-area insets and centered column of a screen. Routes use Screen, which builds on it. */
-export function ScreenFrame({ hasBottomInset = true, footer, children }) {
+export function ScreenFrame({ hasBottomInset = true, backgroundColor, footer, children }) {
   const styles = useStyles(createStyles);
   const { top, left, right, bottom } = useSafeAreaInsets();
   const insetStyle = {
@@ -15,7 +15,7 @@ export function ScreenFrame({ hasBottomInset = true, footer, children }) {
   };
 
   return (
-    <View style={[styles.frame, insetStyle]}>
+    <View style={[styles.frame, insetStyle, backgroundColor && { backgroundColor }]}>
       <View style={[styles.column, styles.body]}>{children}</View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottom }]}>

@@ -5,7 +5,7 @@ import { Icon } from "./Icon";
 import { InlineError } from "./InlineError";
 import { TextInput } from "./TextInput";
 
-/** A framed single-line input with its error below it. children is a trailing control. */
+/** A framed input with its error below it. children is a trailing control. */
 export function TextField({ icon, iconColor, errorMessage, style, children, ...inputProps }) {
   const styles = useStyles(createStyles);
 
@@ -13,7 +13,7 @@ export function TextField({ icon, iconColor, errorMessage, style, children, ...i
     <View style={style}>
       <View style={[styles.frame, errorMessage && styles.invalid]}>
         {icon && <Icon name={icon} color={iconColor} style={styles.icon} />}
-        <TextInput style={styles.input} {...inputProps} />
+        <TextInput style={[styles.input, inputProps.multiline && styles.multiline]} {...inputProps} />
         {children}
       </View>
       <InlineError message={errorMessage} />
@@ -35,4 +35,5 @@ const createStyles = (colors) =>
     invalid: { borderColor: colors.error },
     icon: { marginRight: 12 },
     input: { flex: 1, minHeight: 50, paddingRight: 12 },
+    multiline: { paddingVertical: 14 },
   });
