@@ -104,6 +104,7 @@ CREATE TABLE todos (
   created_at TEXT NOT NULL,
   updated_at TEXT NOT NULL
 ) STRICT;
+CREATE INDEX todos_by_creation ON todos (created_at);
 
 CREATE TABLE calendar_events (
   id TEXT PRIMARY KEY,

@@ -1,0 +1,48 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { NoteEditor } from "@/components/notes/NoteEditor";
+import { Button } from "@/components/ui/Button";
+import { EmptyView } from "@/components/ui/EmptyView";
+import { QueryView } from "@/components/ui/QueryView";
+import { Screen } from "@/components/ui/Screen";
+import { StackHeader } from "@/components/ui/StackHeader";
+import { buildNewNote } from "@/domain/notes";
+import { openTab } from "@/hooks/navigation";
+import { usePlatform } from "@/hooks/useApp";
+import { useLocale } from "@/hooks/useLocale";
+import { useServiceQuery } from "@/hooks/useServiceQuery";
+import { getNote } from "@/services/notes.service";
+
+/** The note is read when the screen gains focus, and not after each of its own autosaves. */
+const TOPICS = [];
+
+/** With the id "new", the optional taskId parameter links the note to that task. */
+export default function NoteScreen() {
+  const { t } = useLocale();
+  const { createId } = usePlatform();
+  const { id, taskId } = useLocalSearchParams();
+  const isNew = id === "new";
+  const [blankNote] = useState(() => buildNewNote({ id: createId(), nowMs: Date.now(), taskId: taskId || null }));
+  const query = useServiceQuery(getNote, { noteId: isNew ? blankNote.id : id }, TOPICS);
+  const note = query.data ?? (isNew ? blankNote : null);
+
+  if (note) return <NoteEditor key={note.id} loadedNote={note} isNew={isNew} />;
+
+  return (
+    <Screen>
+      <StackHeader title={t("notes.editor.heading")} />
+      <QueryView query={query}>
+        {() => (
+          <EmptyView
+            icon="document-text"
+            tone="slate"
+            title={t("notes.missing.title")}
+            message={t("notes.missing.message")}
+          >
+            <Button label={t("notes.missing.action")} onPress={() => openTab("/notes")} />
+          </EmptyView>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

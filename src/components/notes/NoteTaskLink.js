@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { TaskPickerSheet } from "@/components/tasks/TaskPickerSheet";
+import { Button } from "@/components/ui/Button";
+import { Chip } from "@/components/ui/Chip";
+import { useLocale } from "@/hooks/useLocale";
+import { useServiceQuery } from "@/hooks/useServiceQuery";
+import { getTaskSummary } from "@/services/tasks.service";
+import { TOUCH_TARGET } from "@/theme/metrics";
+
+const TOPICS = ["tasks"];
+
+/** Shows, changes and opens the task that a note is linked to. */
+export function NoteTaskLink({ taskId, onChange }) {
+  const { t } = useLocale();
+  const { data: task } = useServiceQuery(getTaskSummary, { taskId }, TOPICS);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  return (
+    <View style={styles.row}>
+      <Chip
+        icon="link"
+        trailingIcon="chevron-down"
+        label={task?.title ?? t("notes.editor.linkTask")}
+        accessibilityHint={t("notes.editor.linkHint")}
+        style={styles.chip}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {task && (
+        <Button
+          variant="plain"
+          size="small"
+          label={t("notes.editor.openTask")}
+          style={styles.openButton}
+          onPress={() => router.navigate({ pathname: "/task/[id]", params: { id: task.id } })}
+        />
+      )}
+      {isPickerOpen && <TaskPickerSheet taskId={taskId} onSelect={onChange} onClose={() => setIsPickerOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", minHeight: TOUCH_TARGET },
+  chip: { flexShrink: 1 },
+  openButton: { paddingRight: 0 },
+});
