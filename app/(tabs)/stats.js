@@ -1,17 +1,62 @@
-import { EmptyView } from "@/components/ui/EmptyView";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { openSessionHistory } from "@/components/sessions/sessionLinks";
+import { StatsCards } from "@/components/stats/StatsCards";
+import { StatsEmptyView } from "@/components/stats/StatsEmptyView";
+import { IconButton } from "@/components/ui/IconButton";
+import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { TabHeader } from "@/components/ui/TabHeader";
-import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { parseLocalDate } from "@/domain/dateRanges";
+import { PERIODS } from "@/domain/stats";
+import { useSettings } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
+import { useServiceQuery } from "@/hooks/useServiceQuery";
+import { getStats } from "@/services/stats.service";
+import { CARD_GAP, SCREEN_MARGIN } from "@/theme/metrics";
+
+const TOPICS = ["sessions", "tasks", "categories", "clock"];
 
 export default function StatsScreen() {
-  const { t, formatDate } = useLocale();
-  const nowMs = useCurrentTime();
+  const { t, formatDateRange } = useLocale();
+  const { weekStart, dailyGoalMin } = useSettings();
+  const [period, setPeriod] = useState("week");
+  const query = useServiceQuery(getStats, { period, weekStart, dailyGoalMin }, TOPICS);
+
+  function formatSubtitle({ range, today }) {
+    return formatDateRange(parseLocalDate(range.firstDate), parseLocalDate(range.lastDate), parseLocalDate(today));
+  }
+
+  function renderStats(stats) {
+    if (!stats.hasSessions && !stats.hasCompletedTasks) return <StatsEmptyView />;
+
+    return (
+      <>
+        <SegmentedControl
+          label={t("stats.period")}
+          options={PERIODS.map((value) => ({ value, label: t(`stats.periods.${value}`) }))}
+          value={period}
+          style={styles.periods}
+          onChange={setPeriod}
+        />
+        <StatsCards stats={stats} />
+      </>
+    );
+  }
 
   return (
     <Screen isTab>
-      <TabHeader icon="stats-chart" title={t("common.tabs.stats")} subtitle={formatDate(nowMs, "full")} />
-      <EmptyView icon="stats-chart" title={t("stats.empty.title")} message={t("stats.empty.message")} />
+      <TabHeader
+        icon="stats-chart"
+        title={t("common.tabs.stats")}
+        subtitle={query.data ? formatSubtitle(query.data) : t(`stats.periods.${period}`)}
+      >
+        <IconButton icon="time-outline" label={t("stats.history.title")} onPress={() => openSessionHistory()} />
+      </TabHeader>
+      <QueryView query={query}>{renderStats}</QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ periods: { marginHorizontal: SCREEN_MARGIN, marginBottom: CARD_GAP } });

@@ -1,7 +1,49 @@
-import { selectStudySeconds } from "@/db/stats.queries";
+import { selectSessionSummaries } from "@/db/sessions.queries";
+import {
+  countCompletedTasks,
+  selectActivityBounds,
+  selectBucketTotals,
+  selectCategoryTotals,
+  selectDailyTotals,
+  selectRangeTotals,
+  selectStreaks,
+  selectStudySeconds,
+} from "@/db/stats.queries";
+import { countDays, getWeekStartDate, toTimestampRange } from "@/domain/dateRanges";
+import { buildHeatmapCells, getHeatmapRange } from "@/domain/heatmap";
+import { getPeriodRange, splitIntoBuckets } from "@/domain/stats";
 import { toLocalDate } from "@/domain/time";
+
+const RECENT_SESSION_COUNT = 3;
 
 export function getTodayStudySeconds(context) {
   const today = toLocalDate(Date.now());
   return selectStudySeconds(context.db, today, today);
+}
+
+/** Returns everything that the Stats tab shows for one of PERIODS, in a fixed number of statements. */
+export async function getStats({ db }, { period, weekStart, dailyGoalMin }) {
+  const today = toLocalDate(Date.now());
+  const activityBounds = await selectActivityBounds(db);
+  const range = getPeriodRange(period, today, activityBounds);
+  const { unit, buckets } = splitIntoBuckets(range, weekStart);
+  const heatmapRange = getHeatmapRange(today, weekStart);
+
+  return {
+    period,
+    today,
+    range,
+    dayCount: countDays(range),
+    hasSessions: activityBounds.firstSessionDate !== null,
+    hasCompletedTasks: activityBounds.firstCompletedAt !== null,
+    ...(await selectRangeTotals(db, range)),
+    ...(await selectStreaks(db, today)),
+    completedTaskCount: await countCompletedTasks(db, toTimestampRange(range)),
+    bucketUnit: unit,
+    buckets: await selectBucketTotals(db, buckets),
+    categoryTotals: await selectCategoryTotals(db, range),
+    thisWeekSec: await selectStudySeconds(db, getWeekStartDate(today, weekStart), today),
+    heatmapCells: buildHeatmapCells(heatmapRange, await selectDailyTotals(db, heatmapRange), dailyGoalMin),
+    recentSessions: await selectSessionSummaries(db, { taskId: null, limit: RECENT_SESSION_COUNT }),
+  };
 }
