@@ -5,7 +5,7 @@ import { useDiscardConfirmation } from "./useDiscardConfirmation";
 
 /**
  * Asks before an editor with unsaved changes closes, by any means. Returns allowExit, which the editor calls after a
- * save or delete and before it navigates.
+ * save or delete and before it navigates. allowExit returns the function that restores the guard.
  *
  * An editor that autosaves passes saveChanges, which runs first. The question follows only if it resolves to false.
  */
@@ -21,5 +21,8 @@ export function useDiscardGuard(hasUnsavedChanges, saveChanges) {
 
   return function allowExit() {
     isExitAllowed.current = true;
+    return () => {
+      isExitAllowed.current = false;
+    };
   };
 }
