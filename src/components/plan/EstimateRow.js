@@ -1,0 +1,53 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { CategoryTag } from "@/components/tasks/CategoryTag";
+import { Chip } from "@/components/ui/Chip";
+import { getEstimateForRemaining } from "@/domain/studyPlan";
+import { toWholeMinutes } from "@/domain/time";
+import { useLocale } from "@/hooks/useLocale";
+import { DueDetail } from "./DueDetail";
+import { PlanRowFrame } from "./PlanRowFrame";
+
+const REMAINING_MIN_OPTIONS = [30, 60, 120, 240];
+
+/** Asks how much work is left on a task. onEstimate receives the task's id and its new estimateMin. */
+export const EstimateRow = memo(function EstimateRow({ task, isFirst, isLast, nowMs, onEstimate }) {
+  const { t, formatDuration } = useLocale();
+  const loggedMin = toWholeMinutes(task.loggedSec);
+  const progressKey = task.estimateMin === null ? "plan.estimates.logged" : "plan.estimates.loggedOfEstimate";
+  const progress = loggedMin > 0 ? t(progressKey, { loggedMin, estimateMin: task.estimateMin }) : null;
+
+  const options = (
+    <View style={styles.options}>
+      {REMAINING_MIN_OPTIONS.map((remainingMin) => (
+        <Chip
+          key={remainingMin}
+          label={formatDuration(remainingMin)}
+          aria-label={t("plan.estimates.option", { duration: formatDuration(remainingMin), title: task.title })}
+          style={styles.option}
+          onPress={() => onEstimate(task.id, getEstimateForRemaining(task, remainingMin))}
+        />
+      ))}
+    </View>
+  );
+
+  return (
+    <PlanRowFrame task={task} isFirst={isFirst} isLast={isLast} footer={options}>
+      <CategoryTag categoryId={task.categoryId} />
+      <DueDetail prefix={progress} dueAt={task.dueAt} nowMs={nowMs} />
+    </PlanRowFrame>
+  );
+});
+
+const styles = StyleSheet.create({
+  options: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: 6,
+    rowGap: 10,
+    paddingLeft: 18,
+    paddingRight: 14,
+    paddingBottom: 14,
+  },
+  option: { flexGrow: 1, justifyContent: "center" },
+});

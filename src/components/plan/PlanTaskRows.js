@@ -1,0 +1,75 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { CategoryTag } from "@/components/tasks/CategoryTag";
+import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
+import { Tag } from "@/components/ui/Tag";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/useLocale";
+import { CARD_GAP } from "@/theme/metrics";
+import { DueDetail } from "./DueDetail";
+import { PlanRowFrame } from "./PlanRowFrame";
+
+export const TodayTaskRow = memo(function TodayTaskRow({ task, minutes, isFirst, isLast, nowMs, onFocus }) {
+  const { t, formatMinutes } = useLocale();
+  const focusButton = (
+    <IconButton
+      icon="play"
+      iconSize={20}
+      variant="tinted"
+      label={t("plan.focusOn", { title: task.title })}
+      onPress={() => onFocus(task.id)}
+    />
+  );
+
+  return (
+    <PlanRowFrame task={task} isFirst={isFirst} isLast={isLast} action={focusButton}>
+      <CategoryTag categoryId={task.categoryId} />
+      <DueDetail prefix={minutes > 0 ? formatMinutes(minutes) : null} dueAt={task.dueAt} nowMs={nowMs} />
+    </PlanRowFrame>
+  );
+});
+
+export const DayTaskRow = memo(function DayTaskRow({ task, minutes, isDue, shortMin, isFirst, isLast }) {
+  const { t, formatMinutes, formatTime } = useLocale();
+
+  return (
+    <PlanRowFrame task={task} isFirst={isFirst} isLast={isLast} value={minutes > 0 ? formatMinutes(minutes) : null}>
+      {isDue && <Deadline label={t("plan.dueAt", { time: formatTime(task.dueAt) })} shortMin={shortMin} />}
+    </PlanRowFrame>
+  );
+});
+
+export const ShortfallRow = memo(function ShortfallRow({ task, shortMin, isFirst, isLast, nowMs }) {
+  const { formatDateTime } = useLocale();
+
+  return (
+    <View style={isFirst && styles.firstShortfall}>
+      <PlanRowFrame task={task} isFirst={isFirst} isLast={isLast}>
+        <Deadline label={formatDateTime(task.dueAt, nowMs)} shortMin={shortMin} />
+      </PlanRowFrame>
+    </View>
+  );
+});
+
+function Deadline({ label, shortMin }) {
+  const { t, formatMinutes } = useLocale();
+
+  return (
+    <>
+      <View style={styles.deadline}>
+        <Icon name="flag" size={13} color="primary" />
+        <Text variant="detail" color="textSecondary" style={styles.deadlineLabel}>
+          {label}
+        </Text>
+      </View>
+      {shortMin ? <Tag tone="amber" label={t("plan.shortfall.tag", { duration: formatMinutes(shortMin) })} /> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  firstShortfall: { marginTop: CARD_GAP },
+  deadline: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 4 },
+  deadlineLabel: { flexShrink: 1 },
+});

@@ -1,0 +1,65 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { InlineError } from "@/components/ui/InlineError";
+import { Notice } from "@/components/ui/Notice";
+import { sumMinutes } from "@/domain/studyPlan";
+import { useAction } from "@/hooks/useAction";
+import { useAppStore } from "@/hooks/useApp";
+import { useLocale } from "@/hooks/useLocale";
+import { updateSettings } from "@/services/settings.service";
+
+/** Reports the work that does not fit, and offers the smallest daily goal that would fit it. */
+export function ShortfallNotice({ plan: { shortfalls, suggestedGoalMin }, dailyGoalMin, nowMs }) {
+  const locale = useLocale();
+  const { t, formatMinutes } = locale;
+  const showSnackbar = useAppStore("snackbars", (state) => state.showSnackbar);
+  const { run: saveSettings, errorMessage } = useAction(updateSettings, { isExclusive: true });
+
+  async function handleAdoptGoal() {
+    const { isSuccess } = await saveSettings({ dailyGoalMin: suggestedGoalMin });
+    if (isSuccess) showSnackbar({ message: t("plan.shortfall.adopted", { suggestedGoalMin }), onUndo: handleUndo });
+  }
+
+  async function handleUndo() {
+    const { isSuccess } = await saveSettings({ dailyGoalMin });
+    if (!isSuccess) showSnackbar({ message: t("common.errors.undoFailed"), onUndo: handleUndo });
+  }
+
+  const [{ task }] = shortfalls;
+  const count = shortfalls.length;
+  const cause = t("plan.shortfall.cause", { count, dailyGoalMin, due: formatDeadline(task.dueAt, nowMs, locale) });
+  const remedy = t(suggestedGoalMin ? "plan.shortfall.goalFits" : "plan.shortfall.noGoalFits", { suggestedGoalMin });
+
+  return (
+    <>
+      <Notice
+        icon="warning"
+        tone="amber"
+        title={t("plan.shortfall.title", { count, title: task.title, duration: formatMinutes(sumMinutes(shortfalls)) })}
+        message={`${cause} ${remedy}`}
+      >
+        {suggestedGoalMin && (
+          <Button
+            size="small"
+            tone="amber"
+            label={t("plan.shortfall.adopt", { suggestedGoalMin })}
+            style={styles.button}
+            onPress={handleAdoptGoal}
+          />
+        )}
+      </Notice>
+      <InlineError message={errorMessage} />
+    </>
+  );
+}
+
+/** Returns a deadline as it reads within a sentence: "5:00 PM", "Wednesday" or "28 Jan". */
+function formatDeadline(dueAt, nowMs, { t, formatDate, formatShortDay, formatTime }) {
+  const dayIndex = differenceInCalendarDays(dueAt, nowMs);
+  if (dayIndex === 0) return formatTime(dueAt);
+  if (dayIndex < 7) return formatDate(dueAt, "weekdayLong");
+  return t("plan.shortfall.date", { date: formatShortDay(dueAt, nowMs) });
+}
+
+const styles = StyleSheet.create({ button: { flexShrink: 1 } });
