@@ -1,5 +1,6 @@
 import { Tabs } from "expo-router/js-tabs";
 import { TabBar, TABS } from "@/components/shell/TabBar";
+import { RunningTimerBar } from "@/components/timer/RunningTimerBar";
 
 export default function TabsLayout() {
   return (
@@ -12,5 +13,12 @@ export default function TabsLayout() {
 }
 
 function renderTabBar({ state, navigation }) {
-  return <TabBar activeRouteName={state.routes[state.index].name} onSelect={navigation.navigate} />;
+  const activeRouteName = state.routes[state.index].name;
+
+  return (
+    <>
+      <RunningTimerBar isTimerTabActive={activeRouteName === "timer"} />
+      <TabBar activeRouteName={activeRouteName} onSelect={navigation.navigate} />
+    </>
+  );
 }

@@ -28,6 +28,11 @@ export function getRemainingSeconds(timerState, nowMs) {
   return Math.ceil(getRemainingMs(timerState, nowMs) / SECOND_MS);
 }
 
+export function getRemainingFraction(timerState, nowMs) {
+  if (getPhaseStatus(timerState) === "idle") return 1;
+  return getRemainingMs(timerState, nowMs) / (timerState.phaseLengthSec * SECOND_MS);
+}
+
 export function getElapsedSeconds(timerState, nowMs) {
   if (getPhaseStatus(timerState) === "idle") return 0;
   return timerState.phaseLengthSec - getRemainingSeconds(timerState, nowMs);

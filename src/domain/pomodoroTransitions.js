@@ -82,6 +82,8 @@ export function completeExpiredPhase(timerState, input) {
     ...IDLE_FIELDS,
     ...getNextPhase(timerState, settings),
     hasCycleInteraction: timerState.hasCycleInteraction && !isCycleEnd,
+    // The notification of a phase that ended in the background has to lead to the Pomodoro.
+    mode: hasEndedInForeground ? timerState.mode : "pomodoro",
   };
 
   return {

@@ -18,6 +18,15 @@ export function getStopwatchSeconds(timerState, nowMs) {
   return Math.floor(getStopwatchMs(timerState, nowMs) / SECOND_MS);
 }
 
+/** Returns the instant at which a running stopwatch would have shown zero, or null when it is stopped. */
+export function getStopwatchOriginMs({ stopwatchAccumulatedMs, stopwatchResumedAt }) {
+  return stopwatchResumedAt === null ? null : Date.parse(stopwatchResumedAt) - stopwatchAccumulatedMs;
+}
+
+export function canSaveStopwatch(timerState) {
+  return !isStopwatchRunning(timerState) && timerState.stopwatchAccumulatedMs >= MIN_STOPWATCH_SESSION_SEC * SECOND_MS;
+}
+
 /** Runs the stopwatch from nowMs and keeps the time counted so far, which no later clock change can reduce. */
 export function resumeStopwatch(timerState, nowMs) {
   return {

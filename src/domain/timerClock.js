@@ -1,4 +1,4 @@
-import { getRemainingMs } from "./pomodoro";
+import { getRemainingMs, isPhaseExpired } from "./pomodoro";
 import { isStopwatchRunning, resumeStopwatch } from "./stopwatch";
 import { padTwoDigits, SECOND_MS, toTimestamp } from "./time";
 
@@ -22,6 +22,11 @@ export function correctClockRollback(timerState, nowMs) {
     if (endsAtMs < Date.parse(timerState.phaseEndsAt)) return { ...timerState, phaseEndsAt: toTimestamp(endsAtMs) };
   }
   return timerState;
+}
+
+/** Returns true when the stored timer is out of date: its phase has expired, or the clock was set back. */
+export function needsReconciliation(timerState, nowMs) {
+  return isPhaseExpired(timerState, nowMs) || correctClockRollback(timerState, nowMs) !== timerState;
 }
 
 /** Returns "05:00" or "120:00". */

@@ -39,9 +39,8 @@ export function startTaskFocus(context, taskId) {
 }
 
 /**
- * Brings the stored timer up to date with the clock. foregroundSinceMs is when the app last entered the foreground,
- * or null while it is in the background. It is safe to call at any time: only the call that completes a phase has
- * phaseEnd, { phase, hasEndedInForeground }, in its result.
+ * Brings the stored timer up to date with the clock. The app has been in the foreground from foregroundSinceMs until
+ * now. It is safe to call at any time: only the call that completes a phase has hasPhaseEnded in its result.
  */
 export function reconcileTimer(context, { foregroundSinceMs }) {
   return commitTransition(context, (timerState, input) => {
@@ -49,10 +48,11 @@ export function reconcileTimer(context, { foregroundSinceMs }) {
       return { timerState: correctClockRollback(timerState, input.nowMs), session: null };
     }
 
-    const hasEndedInForeground = foregroundSinceMs !== null && foregroundSinceMs < Date.parse(timerState.phaseEndsAt);
+    const hasEndedInForeground = foregroundSinceMs < Date.parse(timerState.phaseEndsAt);
     return {
       ...completeExpiredPhase(timerState, { ...input, hasEndedInForeground }),
-      phaseEnd: { phase: timerState.phase, hasEndedInForeground },
+      hasPhaseEnded: true,
+      hasEndedInForeground,
     };
   });
 }

@@ -5,7 +5,7 @@ import { createDataStore } from "./createDataStore";
 
 const TOPICS = ["timer", "stopwatch", "tasks", "sessions"];
 
-/** Holds the stored timerState, its linkedTask (open or completed), and the savedSession that the Timer tab reports. */
+/** Holds the stored timerState, which keeps its identity until it changes, and its linkedTask, open or completed. */
 export async function createTimerStore(context) {
   const store = await createDataStore(context, TOPICS, async (previousState) => {
     const timerState = await getTimerState(context);
@@ -15,6 +15,13 @@ export async function createTimerStore(context) {
     };
   });
 
-  store.setState({ savedSession: null, setSavedSession: (savedSession) => store.setState({ savedSession }) });
+  store.setState({
+    /** The session that the Timer tab reports as just saved. */
+    savedSession: null,
+    setSavedSession: (savedSession) => store.setState({ savedSession }),
+    /** The last timerState for which reconcileTimer failed. */
+    unreconciledState: null,
+    setUnreconciledState: (unreconciledState) => store.setState({ unreconciledState }),
+  });
   return store;
 }

@@ -1,0 +1,69 @@
+import { router, useFocusEffect } from "expo-router";
+import { useCallback } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
+import { ProgressRing } from "@/components/ui/ProgressRing";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { toWholeMinutes } from "@/domain/time";
+import { useAppStore, useSettings } from "@/hooks/useApp";
+import { useLocale } from "@/hooks/useLocale";
+import { useStyles } from "@/hooks/useTheme";
+import { ANIMATION_MS, RADIUS } from "@/theme/metrics";
+
+/** Reports the session just saved and today's goal, until the next control or until the student leaves the tab. */
+export function SavedSessionCard() {
+  const { t, formatDuration } = useLocale();
+  const styles = useStyles(createStyles);
+  const { dailyGoalMin } = useSettings();
+  const todayMin = useAppStore("progress", (state) => toWholeMinutes(state.todaySec));
+  const session = useAppStore("timer", (state) => state.savedSession);
+  const setSavedSession = useAppStore("timer", (state) => state.setSavedSession);
+
+  useFocusEffect(useCallback(() => () => setSavedSession(null), [setSavedSession]));
+
+  if (!session) return null;
+
+  const { id, durationSec } = session;
+  const duration =
+    durationSec < 60 ? t("timer.seconds", { seconds: durationSec }) : formatDuration(toWholeMinutes(durationSec));
+  const isGoalReached = todayMin >= dailyGoalMin;
+
+  return (
+    <Animated.View entering={FadeIn.duration(ANIMATION_MS)} style={styles.card}>
+      <Touchable style={styles.summary} onPress={() => router.navigate({ pathname: "/session/[id]", params: { id } })}>
+        <ProgressRing size={42} strokeWidth={5} progress={todayMin / dailyGoalMin} trackColor="surface">
+          <Icon name={isGoalReached ? "trophy" : "checkmark"} size={18} color="primary" />
+        </ProgressRing>
+        <View style={styles.labels}>
+          <Text variant="rowTitle" color="onContainer" maxFontSizeMultiplier={1.4}>
+            {t("timer.saved.title", { duration })}
+          </Text>
+          <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.4}>
+            {isGoalReached
+              ? t("timer.saved.goalReached")
+              : t("timer.saved.goalRemaining", { duration: formatDuration(dailyGoalMin - todayMin) })}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton icon="close" iconSize={20} label={t("common.close")} onPress={() => setSavedSession(null)} />
+    </Animated.View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    card: {
+      flexDirection: "row",
+      alignItems: "center",
+      marginTop: 10,
+      borderRadius: RADIUS.card,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.container,
+    },
+    summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12, paddingLeft: 12, paddingVertical: 8 },
+    labels: { flex: 1 },
+  });
