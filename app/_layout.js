@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { RenderErrorScreen } from "@/components/shell/RenderErrorScreen";
+import { TimerMonitor } from "@/components/timer/TimerMonitor";
 import { DialogHost } from "@/components/ui/DialogHost";
 import { useClockChanges } from "@/hooks/useClockChanges";
 import { useNativeColorScheme } from "@/hooks/useNativeColorScheme";
@@ -20,6 +21,7 @@ export default function RootLayout() {
   return (
     <>
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+      <TimerMonitor />
       <DialogHost />
     </>
   );

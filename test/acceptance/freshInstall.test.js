@@ -3,6 +3,7 @@ import { pressControl, renderApp } from "../helpers/renderApp";
 
 test.each([
   ["Tasks", "No tasks yet"],
+  ["Timer", "25:00"],
   ["Alarms", "No alarms"],
   ["Notes", "No notes yet"],
   ["Stats", "Finish a focus session to see stats"],
