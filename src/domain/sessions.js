@@ -1,5 +1,4 @@
-import { startOfMinute } from "date-fns/startOfMinute";
-import { SECOND_MS, toLocalDate, toTimestamp } from "./time";
+import { MINUTE_MS, SECOND_MS, toLocalDate, toTimestamp } from "./time";
 import { ValidationError } from "./validation";
 
 /** The longest duration that the session editor accepts. */
@@ -21,9 +20,9 @@ export function buildManualSession({ id, taskId, durationSec, nowMs }) {
   };
 }
 
-/** Returns the last whole minute at which a session of durationSec can start and have ended by nowMs. */
-export function getLatestStart(durationSec, nowMs) {
-  return toTimestamp(startOfMinute(nowMs - durationSec * SECOND_MS));
+/** Returns the last whole minute at which a session of durationSec can start and have ended by endMs. */
+export function getLatestStart(durationSec, endMs) {
+  return toTimestamp(Math.floor((endMs - durationSec * SECOND_MS) / MINUTE_MS) * MINUTE_MS);
 }
 
 export function hasSameTiming(first, second) {

@@ -18,7 +18,7 @@ export function StatTiles({ stats }) {
         icon="time"
         label={t("stats.tiles.hours")}
         value={formatNumber(toRoundedHours(stats.totalSec), 1)}
-        unit={t("stats.units.hours")}
+        unit={t("stats.tiles.hoursUnit")}
       />
       <StatTile
         tone="green"

@@ -1,0 +1,61 @@
+import { test } from "../helpers/browserTest";
+
+test("stats without sessions", async ({ page, t, openApp, captureScreen }) => {
+  await openApp("/stats");
+  await captureScreen("stats-empty");
+
+  await page.getByRole("button", { name: t("stats.history.title") }).click();
+  await captureScreen("stats-history-empty");
+
+  await page.getByRole("button", { name: t("stats.sessions.add") }).click();
+  await captureScreen("stats-session-new");
+
+  await page.getByLabel(t("stats.editor.units.minutes"), { exact: true }).fill("");
+  await page.getByRole("button", { name: t("common.save") }).click();
+  await captureScreen("stats-session-invalid");
+
+  await page.getByRole("button", { name: "45" }).click();
+  await page.getByRole("button", { name: t("common.save") }).click();
+  await page.getByRole("heading", { name: t("common.today") }).waitFor();
+  await page.getByRole("button", { name: t("common.back") }).click();
+  await captureScreen("stats-first-session");
+});
+
+test("stats of a semester", async ({ page, t, openApp, captureScreen }) => {
+  await openApp("/stats", { hasSampleData: true });
+  await captureScreen("stats-week");
+
+  await page.getByRole("radio", { name: t("stats.periods.month") }).click();
+  await page
+    .getByRole("button", { name: /:.1.h.15/ })
+    .last()
+    .click();
+  await captureScreen("stats-month-selected");
+
+  await page.getByRole("radio", { name: t("stats.periods.all") }).click();
+  await captureScreen("stats-all");
+
+  const historyButton = page.getByRole("button", { name: t("stats.sessions.all") });
+  await page.getByText(t("stats.thisWeek.title")).evaluate((element) => element.scrollIntoView());
+  await captureScreen("stats-heatmap");
+
+  await historyButton.click();
+  await captureScreen("stats-history");
+
+  await page.getByRole("button", { name: /Essay draft.*:40.*50.min/ }).click();
+  await captureScreen("stats-session-laps");
+
+  await page.getByRole("button", { name: t("common.back") }).click();
+  await page
+    .getByRole("button", { name: /Problem set 6/ })
+    .first()
+    .click();
+  await page.getByLabel(t("stats.editor.units.hours"), { exact: true }).fill("2");
+  await page.getByRole("button", { name: t("common.save") }).click();
+  await captureScreen("stats-session-future");
+});
+
+test("a session that no longer exists", async ({ openApp, captureScreen }) => {
+  await openApp("/session/missing");
+  await captureScreen("stats-session-missing");
+});
