@@ -1,5 +1,19 @@
-export function createPreviewFiles() {
-  return { pickFile };
+/** Import opens the browser's file chooser, export downloads, and snapshots stay in memory. */
+export function createPreviewFiles({ onArchiveDatabase }) {
+  const snapshots = new Map();
+
+  return {
+    pickFile,
+    shareBackup: async (name, chunks) => downloadFile(new File(chunks, name)),
+    listSnapshotFiles: async () => [...snapshots.values()].map(describeFile),
+    writeSnapshotFile: async (name, chunks) => void snapshots.set(name, new File(chunks, name)),
+    deleteSnapshotFile: async (name) => void snapshots.delete(name),
+    async archiveDatabase() {
+      onArchiveDatabase();
+      return async () => {};
+    },
+    deleteAllFiles: async () => snapshots.clear(),
+  };
 }
 
 function pickFile() {
@@ -7,10 +21,19 @@ function pickFile() {
     const input = document.createElement("input");
     input.type = "file";
     input.oncancel = () => resolve(null);
-    input.onchange = () => {
-      const [file] = input.files;
-      resolve({ name: file.name, sizeBytes: file.size, readText: () => file.text() });
-    };
+    input.onchange = () => resolve(describeFile(input.files[0]));
     input.click();
   });
+}
+
+function describeFile(file) {
+  return { name: file.name, sizeBytes: file.size, readText: () => file.text() };
+}
+
+function downloadFile(file) {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(file);
+  link.download = file.name;
+  link.click();
+  URL.revokeObjectURL(link.href);
 }

@@ -7,20 +7,23 @@ import { createPreviewScheduler } from "./scheduler";
 
 const doNothing = () => {};
 
-/** searchParams may hold seed (sample or long) and permission (undetermined, denied or limited). */
+/** searchParams may hold seed (sample or long), permission (undetermined, denied or limited) and database (damaged). */
 export function createPreviewPlatform(searchParams) {
   const core = createCorePlatform();
+  let isDatabaseDamaged = searchParams.get("database") === "damaged";
 
   return {
     ...core,
     async openDatabase() {
+      if (isDatabaseDamaged) throw new Error("database disk image is malformed");
+
       const connection = await core.openDatabase();
       if (searchParams.has("seed")) await seedDatabase(connection, searchParams.get("seed"));
       return connection;
     },
     chime: createChime(),
     dateTimePicker: { Input: DateTimeInput },
-    files: createPreviewFiles(),
+    files: createPreviewFiles({ onArchiveDatabase: () => (isDatabaseDamaged = false) }),
     haptics: { playImpact: doNothing, playSuccess: doNothing },
     keepAwake: { activate: doNothing, deactivate: doNothing },
     scheduler: createPreviewScheduler(searchParams.get("permission") ?? "granted"),

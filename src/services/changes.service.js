@@ -3,6 +3,7 @@ import { syncNotifications } from "./notifications.service";
 /**
  * A topic names data that a write can change and a reader can watch. "tasks" covers subtasks, and "sessions" covers
  * saved laps. "stopwatch" is the part of the timer that no notification depends on: its time and unsaved laps.
+ * "backups" covers the snapshot files and the time of the last export.
  * "clock" has no table: it is published at midnight and when the app returns to the foreground.
  */
 export const ALL_TOPICS = [
@@ -15,6 +16,7 @@ export const ALL_TOPICS = [
   "settings",
   "timer",
   "stopwatch",
+  "backups",
   "clock",
 ];
 

@@ -21,7 +21,7 @@ export function createFakePlatform({ os = "android", permission = "granted", dev
     }),
     appState: createFakeAppState(),
     chime: { play: jest.fn(async () => {}) },
-    files: createFakeFiles(),
+    files: createFakeFiles(sqlite),
     haptics: { playImpact: jest.fn(async () => {}), playSuccess: jest.fn(async () => {}) },
     keepAwake: createFakeKeepAwake(),
     scheduler: createFakeScheduler({ os, permission }),

@@ -3,7 +3,7 @@ import { INJECTED_FAILURE_MESSAGE } from "../helpers/constants";
 
 /** Real SQLite behind expo-sqlite's asynchronous interface. The data outlives a connection, as a file would. */
 export function createSqliteDevice() {
-  const database = new Database(":memory:");
+  let database = new Database(":memory:");
   const statements = [];
   let shouldFail = () => false;
 
@@ -40,6 +40,14 @@ export function createSqliteDevice() {
       // A new expo-sqlite connection has foreign keys off, and node-sqlite3-wasm has them on.
       database.exec("PRAGMA foreign_keys = OFF");
       return connection;
+    },
+    /** Swaps in an empty database, as moving the file away does. Returns the function that swaps back. */
+    replaceDatabase() {
+      const previousDatabase = database;
+      database = new Database(":memory:");
+      return () => {
+        database = previousDatabase;
+      };
     },
     /** Makes each statement whose SQL satisfies predicate fail. */
     failStatements(predicate) {

@@ -1,0 +1,66 @@
+import { COLLECTION_TABLES, lapsTable, toColumn } from "./tables";
+
+/** Resolves to a Map from id to updatedAt for each collection that has that field. */
+export async function selectRowVersions(db) {
+  const versions = {};
+  for (const [key, table] of Object.entries(COLLECTION_TABLES)) {
+    if (!table.fields.includes("updatedAt")) continue;
+
+    const { json } = await db.getFirst(
+      `SELECT json_group_array(json_array(id, updated_at)) AS json FROM ${table.name}`,
+    );
+    versions[key] = new Map(JSON.parse(json));
+  }
+  return versions;
+}
+
+/** Deletes every row that a backup holds. Saved laps go with their sessions, and those of a running stopwatch stay. */
+export async function deleteBackupRows(db) {
+  const tables = Object.values(COLLECTION_TABLES).filter((table) => table !== lapsTable);
+  // Children go first, so that no foreign key action updates a row that is about to be deleted.
+  for (const table of tables.reverse()) await db.run(`DELETE FROM ${table.name}`);
+}
+
+/** Leaves the database as a fresh install has it. */
+export async function resetDatabase(db) {
+  await deleteBackupRows(db);
+  await db.run("DELETE FROM laps");
+  await db.run("INSERT OR REPLACE INTO settings (id) VALUES (1)");
+  await db.run("INSERT OR REPLACE INTO timer_state (id) VALUES (1)");
+}
+
+/** Removes the bytes of deleted rows from the database file and its write-ahead log. It cannot run in a transaction. */
+export function compactDatabase(db) {
+  return db.runScript("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);");
+}
+
+export function deleteLapsOfSessions(db, sessionIds) {
+  return db.run("DELETE FROM laps WHERE session_id IN (SELECT value FROM json_each(?))", [JSON.stringify(sessionIds)]);
+}
+
+/** Sets field where it is null. links is [[id, targetId]]. */
+export function restoreLinks(db, table, field, links) {
+  const column = toColumn(field);
+  return db.run(
+    `UPDATE ${table.name} SET ${column} = link.value ->> 1 FROM json_each(?) AS link
+     WHERE ${table.name}.id = link.value ->> 0 AND +${column} IS NULL`,
+    [JSON.stringify(links)],
+  );
+}
+
+/** Renumbers the subtasks of each task in which two share a position. Of those two, the one stored first stays first. */
+export function renumberCollidingSubtasks(db) {
+  return db.run(
+    `UPDATE subtasks SET position = ranked.position
+     FROM (
+       SELECT id, row_number() OVER (PARTITION BY task_id ORDER BY position, rowid) - 1 AS position FROM subtasks
+       WHERE task_id IN (SELECT task_id FROM subtasks GROUP BY task_id, position HAVING count(*) > 1)
+     ) AS ranked
+     WHERE subtasks.id = ranked.id`,
+  );
+}
+
+/** Links the timer to taskId, or to no task when that id does not exist. */
+export function relinkTimer(db, taskId) {
+  return db.run("UPDATE timer_state SET task_id = (SELECT id FROM tasks WHERE id = ?)", [taskId]);
+}

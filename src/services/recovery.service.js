@@ -1,0 +1,20 @@
+import { countRows } from "@/domain/backupFormat";
+import { closeContext, openContext } from "./context.service";
+import { createProgressReporter, replaceData } from "./import.service";
+
+/**
+ * Archives a database that does not open and writes backup to a new one. progressOptions is { signal, onProgress },
+ * as in importBackup.
+ */
+export async function recoverDatabase(platform, backup, progressOptions = {}) {
+  const reportRows = createProgressReporter(countRows(backup.collections), progressOptions);
+  const unarchiveDatabase = await platform.files.archiveDatabase(`damaged-${Date.now()}`);
+  try {
+    const context = await openContext(platform);
+    await context.db.runTransaction((tx) => replaceData(tx, backup, reportRows)).finally(() => closeContext(context));
+  } catch (error) {
+    // Otherwise the next start would open an empty database, although the original may only have lacked disk space.
+    await unarchiveDatabase();
+    throw error;
+  }
+}
