@@ -3,6 +3,7 @@ import { RenderErrorScreen } from "@/components/shell/RenderErrorScreen";
 import { TimerMonitor } from "@/components/timer/TimerMonitor";
 import { DialogHost } from "@/components/ui/DialogHost";
 import { useClockChanges } from "@/hooks/useClockChanges";
+import { useDailySnapshot } from "@/hooks/useDailySnapshot";
 import { useNativeColorScheme } from "@/hooks/useNativeColorScheme";
 import { useNotificationRouting } from "@/hooks/useNotificationRouting";
 import { useTheme } from "@/hooks/useTheme";
@@ -16,6 +17,7 @@ export default function RootLayout() {
   const { colors } = useTheme();
   useNativeColorScheme();
   useClockChanges();
+  useDailySnapshot();
   useNotificationRouting();
 
   return (

@@ -1,4 +1,7 @@
 import { AppearanceCard } from "@/components/settings/AppearanceCard";
+import { DataCard } from "@/components/settings/DataCard";
+import { GeneralCard } from "@/components/settings/GeneralCard";
+import { StudyCard } from "@/components/settings/StudyCard";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SectionHeader } from "@/components/ui/SectionHeader";
@@ -14,6 +17,12 @@ export default function SettingsScreen() {
       <ScrollBody>
         <SectionHeader title={t("settings.appearance")} />
         <AppearanceCard />
+        <SectionHeader title={t("settings.study")} />
+        <StudyCard />
+        <SectionHeader title={t("settings.data")} detail={t("settings.dataDetail")} />
+        <DataCard />
+        <SectionHeader title={t("settings.general")} />
+        <GeneralCard />
       </ScrollBody>
     </Screen>
   );

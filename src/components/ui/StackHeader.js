@@ -6,12 +6,12 @@ import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
 /** children are trailing actions. */
-export function StackHeader({ title, children }) {
+export function StackHeader({ title, onBack = closeScreen, children }) {
   const { t } = useLocale();
 
   return (
     <View style={styles.header}>
-      <IconButton icon="arrow-back" label={t("common.back")} onPress={() => closeScreen()} />
+      <IconButton icon="arrow-back" label={t("common.back")} onPress={() => onBack()} />
       <Text role="heading" variant="heading" weight="bold" numberOfLines={2} style={styles.title}>
         {title}
       </Text>

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { useLocale } from "@/hooks/useLocale";
+import { useStyles } from "@/hooks/useTheme";
+import { ANIMATION_MS } from "@/theme/metrics";
+
+/** progress is a fraction from 0 to 1. */
+export function ImportProgress({ label, progress }) {
+  const { t } = useLocale();
+  const styles = useStyles(createStyles);
+  const percent = Math.floor(progress * 100);
+  const fillStyle = useAnimatedStyle(() => ({
+    transform: [{ scaleX: withTiming(progress, { duration: ANIMATION_MS }) }],
+  }));
+
+  return (
+    <Card
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.card}
+    >
+      <View style={styles.header}>
+        <Text variant="rowTitle" style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="rowTitle" color="primary" isTabular>
+          {t("backup.percent", { percent })}
+        </Text>
+      </View>
+      <View style={styles.track}>
+        <Animated.View style={[styles.fill, fillStyle]} />
+      </View>
+      <Text variant="detail" color="textSecondary">
+        {t("backup.progressHint")}
+      </Text>
+    </Card>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    card: { gap: 12 },
+    header: { flexDirection: "row", gap: 12 },
+    label: { flex: 1 },
+    track: { height: 8, borderRadius: 4, overflow: "hidden", backgroundColor: colors.container },
+    fill: { flex: 1, transformOrigin: "left", backgroundColor: colors.primary },
+  });
