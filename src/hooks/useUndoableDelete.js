@@ -5,13 +5,13 @@ import { useAppStore } from "./useApp";
 import { useLocale } from "./useLocale";
 
 /**
- * Like useAction(deleteFunction), and shows message with Undo after a delete. Undo passes the result of
- * deleteFunction to restoreFunction; if that fails, Undo is offered again.
+ * Like useAction(deleteFunction, actionOptions), and shows message with Undo after a delete. Undo passes the result
+ * of deleteFunction to restoreFunction; if that fails, Undo is offered again.
  */
-export function useUndoableDelete(deleteFunction, restoreFunction, message) {
+export function useUndoableDelete(deleteFunction, restoreFunction, message, actionOptions) {
   const { t } = useLocale();
   const showSnackbar = useAppStore("snackbars", (state) => state.showSnackbar);
-  const { run: runDelete, ...deleteState } = useAction(deleteFunction);
+  const { run: runDelete, ...deleteState } = useAction(deleteFunction, actionOptions);
   const { run: runRestore } = useAction(restoreFunction);
 
   const run = useCallback(

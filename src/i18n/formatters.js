@@ -19,6 +19,9 @@ const RELATIVE_DAY_KEYS = { "-1": "common.yesterday", 0: "common.today", 1: "com
 /** From this length on, formatStudyTime omits the seconds. */
 const WHOLE_MINUTES_THRESHOLD_MIN = 10;
 
+/** A date this close to today is unambiguous without its year. */
+const RECENT_DAY_COUNT = 182;
+
 /** An instant parameter accepts a Date, epoch milliseconds or a stored timestamp. */
 export function createFormatters({ t, languageTag, uses24HourClock }) {
   // Constructing an Intl formatter is slow on Hermes, so each is built once, on first use.
@@ -75,9 +78,9 @@ export function createFormatters({ t, languageTag, uses24HourClock }) {
     return `${formatDay(instant, nowMs)}, ${formatTime(instant)}`;
   }
 
-  /** Returns "8 Jan – 14 Jan", with years unless both days are in the year of nowMs. One day is shown once. */
+  /** Returns "8 Jan – 14 Jan", with years when the range began long before nowMs. One day is shown once. */
   function formatDateRange(firstInstant, lastInstant, nowMs) {
-    const style = isSameYear(firstInstant, nowMs) && isSameYear(lastInstant, nowMs) ? "dayMonth" : "dayMonthYear";
+    const style = differenceInCalendarDays(nowMs, firstInstant) <= RECENT_DAY_COUNT ? "dayMonth" : "dayMonthYear";
     const firstDay = formatDate(firstInstant, style);
     const lastDay = formatDate(lastInstant, style);
     return firstDay === lastDay ? firstDay : `${firstDay} – ${lastDay}`;
