@@ -1,20 +1,56 @@
-import { PRIORITIES, taskSchema } from "./schemas";
+import * as v from "valibot";
+import { PRIORITIES, subtaskSchema, taskSchema } from "./schemas";
 import { toTimestamp } from "./time";
 import { parseEntity } from "./validation";
 
+/** Wrapped in an object, so that a ValidationError's field has the form "subtasks.2.title". */
+const subtaskListSchema = v.object({ subtasks: v.array(subtaskSchema) });
+
+/** The fields that the student edits, with their values in a new task. */
+export const DEFAULT_TASK_FIELDS = {
+  title: "",
+  notes: "",
+  priority: "medium",
+  categoryId: null,
+  dueAt: null,
+  reminderOffsetMin: null,
+  estimateMin: null,
+  repeatRule: null,
+  repeatDays: 0,
+};
+
 /** Returns an open task with defaults for the omitted fields, or throws a ValidationError. */
 export function buildNewTask({ nowMs, ...fields }) {
-  const now = toTimestamp(nowMs);
-  return parseEntity(taskSchema, {
-    notes: "",
-    priority: "medium",
-    ...fields,
-    status: "open",
-    completedAt: null,
-    hasSuccessor: false,
-    createdAt: now,
-    updatedAt: now,
+  const blankTask = { ...DEFAULT_TASK_FIELDS, status: "open", createdAt: toTimestamp(nowMs) };
+  return applyTaskChanges(blankTask, fields, nowMs);
+}
+
+/** Returns task with changes applied, or throws a ValidationError. A new rule or due date restarts the series. */
+export function applyTaskChanges(task, changes, nowMs) {
+  const nextTask = parseEntity(taskSchema, { ...task, ...changes, updatedAt: toTimestamp(nowMs) });
+  if (nextTask.repeatRule === task.repeatRule && nextTask.dueAt === task.dueAt) return nextTask;
+  return { ...nextTask, repeatAnchorAt: nextTask.repeatRule === null ? null : nextTask.dueAt };
+}
+
+/**
+ * Converts drafts, the ordered [{ id, title, done }] of a task, to entities and returns those that differ from
+ * storedSubtasks. An unchanged subtask thus keeps its updatedAt, which a backup merge compares.
+ */
+export function listChangedSubtasks({ taskId, drafts, storedSubtasks, nowMs }) {
+  const updatedAt = toTimestamp(nowMs);
+  const { subtasks } = parseEntity(subtaskListSchema, {
+    subtasks: drafts.map((draft, position) => ({ ...draft, taskId, position, updatedAt })),
   });
+
+  return subtasks.filter((subtask) => {
+    const storedSubtask = storedSubtasks.find(({ id }) => id === subtask.id);
+    return ["title", "done", "position"].some((field) => subtask[field] !== storedSubtask?.[field]);
+  });
+}
+
+/** Returns the dueAt of a date that has no time: 23:59 local time. */
+export function toDateOnlyDueAt(instant) {
+  return toTimestamp(new Date(instant).setHours(23, 59, 0, 0));
 }
 
 /** Orders by dueAt with undated tasks last, then by descending priority, then by creation. */
