@@ -1,0 +1,72 @@
+import { addDays } from "date-fns/addDays";
+import { useState } from "react";
+import { BottomSheet } from "@/components/ui/BottomSheet";
+import { RowGroup } from "@/components/ui/Card";
+import { DateTimePrompt } from "@/components/ui/DateTimePrompt";
+import { ListRow } from "@/components/ui/ListRow";
+import { toDateOnlyDueAt } from "@/domain/tasks";
+import { toTimestamp } from "@/domain/time";
+import { useLocale } from "@/hooks/useLocale";
+
+const SHORTCUTS = [
+  { labelKey: "common.today", icon: "today-outline", dayOffset: 0 },
+  { labelKey: "common.tomorrow", icon: "sunny-outline", dayOffset: 1 },
+  { labelKey: "tasks.due.inOneWeek", icon: "play-forward-outline", dayOffset: 7 },
+];
+
+/** A reminder and a repeat both count from the due date, so they go with it. */
+const UNDATED_FIELDS = { dueAt: null, reminderOffsetMin: null, repeatRule: null, repeatDays: 0 };
+
+export function DueSheet({ fields, nowMs, onChange, onClose }) {
+  const { t, formatDate } = useLocale();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function handleSelect(changes) {
+    onClose();
+    onChange(changes);
+  }
+
+  return (
+    <BottomSheet title={t("tasks.fields.due")} onClose={onClose}>
+      <RowGroup>
+        {SHORTCUTS.map(({ labelKey, icon, dayOffset }) => {
+          const dueAt = toDateOnlyDueAt(addDays(nowMs, dayOffset));
+          return (
+            <ListRow
+              key={labelKey}
+              icon={icon}
+              label={t(labelKey)}
+              value={formatDate(dueAt, "weekdayDayMonth")}
+              onPress={() => handleSelect({ dueAt })}
+            />
+          );
+        })}
+      </RowGroup>
+      <RowGroup>
+        <ListRow
+          icon="calendar-outline"
+          tone="accent"
+          label={t("tasks.due.pick")}
+          onPress={() => setIsPickerOpen(true)}
+        />
+        {fields.dueAt !== null && (
+          <ListRow
+            icon="close-circle-outline"
+            tone="error"
+            label={t("tasks.due.remove")}
+            onPress={() => handleSelect(UNDATED_FIELDS)}
+          />
+        )}
+      </RowGroup>
+      {isPickerOpen && (
+        <DateTimePrompt
+          title={t("tasks.due.pickerTitle")}
+          mode="datetime"
+          value={new Date(fields.dueAt ?? toDateOnlyDueAt(nowMs))}
+          onSelect={(date) => handleSelect({ dueAt: toTimestamp(date) })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </BottomSheet>
+  );
+}

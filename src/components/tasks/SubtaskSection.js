@@ -1,0 +1,68 @@
+import { useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { TextInput } from "@/components/ui/TextInput";
+import { MAX_LENGTH } from "@/domain/limits";
+import { useLocale } from "@/hooks/useLocale";
+import { useTheme } from "@/hooks/useTheme";
+import { SubtaskList } from "./SubtaskList";
+
+/** subtaskDraft comes from useSubtaskDraft, and scrollRef is the animated ref of the enclosing ScrollBody. */
+export function SubtaskSection({ subtaskDraft, scrollRef, onCheck }) {
+  const { t } = useLocale();
+  const { colors } = useTheme();
+  const inputRef = useRef(null);
+  const { subtasks, newTitle, setSubtasks, setNewTitle, submitNewTitle } = subtaskDraft;
+  const doneCount = subtasks.filter((subtask) => subtask.done).length;
+
+  function handleSubmit() {
+    if (newTitle.trim() === "") inputRef.current.blur();
+    submitNewTitle();
+  }
+
+  // Each new row pushes the field down, and the scroll view follows only a field that changes size or gains focus.
+  function handleLayout() {
+    if (inputRef.current?.isFocused()) scrollRef.current.assureFocusedInputVisible();
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t("tasks.subtasks.title")}
+        detail={subtasks.length > 0 && `${doneCount}/${subtasks.length}`}
+      />
+      <Card style={styles.card} onLayout={handleLayout}>
+        {subtasks.length > 0 && (
+          <SubtaskList subtasks={subtasks} scrollRef={scrollRef} onChange={setSubtasks} onCheck={onCheck} />
+        )}
+        <View style={styles.addRow}>
+          <Icon name="add" size={22} color="primary" style={styles.addIcon} />
+          <TextInput
+            ref={inputRef}
+            label={t("tasks.subtasks.add")}
+            placeholder={t("tasks.subtasks.add")}
+            placeholderTextColor={colors.primary}
+            weight={newTitle === "" ? "semibold" : "regular"}
+            maxLength={MAX_LENGTH.subtaskTitle}
+            enterKeyHint="done"
+            blurOnSubmit={false}
+            value={newTitle}
+            style={styles.addInput}
+            onChangeText={setNewTitle}
+            onSubmitEditing={handleSubmit}
+          />
+        </View>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: "hidden" },
+  addRow: { justifyContent: "center" },
+  // The input spans the row and covers the icon, so that a tap on either focuses it.
+  addIcon: { position: "absolute", left: 15, pointerEvents: "none" },
+  addInput: { minHeight: 50, paddingLeft: 50, paddingRight: 16 },
+});

@@ -1,0 +1,55 @@
+import { router } from "expo-router";
+import { memo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Checkbox } from "@/components/ui/Checkbox";
+import { SwipeRow } from "@/components/ui/SwipeRow";
+import { useLocale } from "@/hooks/useLocale";
+import { ANIMATION_MS } from "@/theme/metrics";
+import { PriorityBar } from "./PriorityBar";
+import { TaskSummaryButton } from "./TaskSummaryButton";
+
+/** onToggle completes an open task and reopens a completed one. Both handlers take the task's id. */
+export const TaskRow = memo(function TaskRowContent({ task, isOverdue, todayMs, onToggle, onDelete }) {
+  const { t } = useLocale();
+  // An id and not a flag, because the list may recycle this row for another task in the meantime.
+  const [togglingId, setTogglingId] = useState(null);
+  const isToggling = togglingId === task.id;
+  const isDone = task.status === "done";
+
+  /** Changes the check mark at once, and gives it time to be seen before the row leaves. */
+  function handleToggle() {
+    if (isToggling) return;
+
+    setTogglingId(task.id);
+    setTimeout(async () => {
+      await onToggle(task.id);
+      setTogglingId((id) => (id === task.id ? null : id));
+    }, ANIMATION_MS);
+  }
+
+  const actions = {
+    toggle: isDone
+      ? { icon: "arrow-undo", label: t("tasks.reopen"), tone: "accent", onTrigger: handleToggle }
+      : { icon: "checkmark", label: t("tasks.complete"), tone: "green", onTrigger: handleToggle },
+    delete: { icon: "trash-outline", label: t("common.delete"), tone: "error", onTrigger: () => onDelete(task.id) },
+  };
+
+  return (
+    <SwipeRow swipeRightAction={actions.toggle} swipeLeftAction={actions.delete}>
+      <View style={styles.row}>
+        <PriorityBar priority={task.priority} />
+        <Checkbox label={task.title} isChecked={isDone !== isToggling} onChange={handleToggle} />
+        <TaskSummaryButton
+          task={task}
+          isOverdue={isOverdue}
+          todayMs={todayMs}
+          accessibilityActions={Object.entries(actions).map(([name, { label }]) => ({ name, label }))}
+          onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName].onTrigger()}
+          onPress={() => router.navigate({ pathname: "/task/[id]", params: { id: task.id } })}
+        />
+      </View>
+    </SwipeRow>
+  );
+});
+
+const styles = StyleSheet.create({ row: { flexDirection: "row", paddingLeft: 4 } });

@@ -1,0 +1,104 @@
+import { isSameDay } from "date-fns/isSameDay";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/ui/Icon";
+import { Tag } from "@/components/ui/Tag";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { toWholeMinutes } from "@/domain/time";
+import { useAppStore } from "@/hooks/useApp";
+import { useLocale } from "@/hooks/useLocale";
+import { useTheme } from "@/hooks/useTheme";
+
+/** The title, date and details of a list row. */
+export function TaskSummaryButton({ task, isOverdue, todayMs, ...touchableProps }) {
+  const locale = useLocale();
+  const { priorityColors } = useTheme();
+  const category = useAppStore("categories", (state) => state.categories.find(({ id }) => id === task.categoryId));
+  const isDone = task.status === "done";
+  const dateText = formatRowDate(isDone ? task.completedAt : task.dueAt, todayMs, locale);
+  const details = listDetails(task, locale);
+  const labelParts = [
+    task.title,
+    dateText,
+    locale.t("tasks.priorityLabel", { priority: locale.t(`tasks.priorities.${task.priority}`) }),
+    category?.name,
+    ...details.map(({ text, label }) => label ?? text),
+  ];
+
+  return (
+    <Touchable aria-label={labelParts.filter(Boolean).join(", ")} style={styles.button} {...touchableProps}>
+      <View style={styles.heading}>
+        {task.priority === "urgent" && (
+          <Icon name="flash" size={16} color={priorityColors.urgent} style={styles.urgentIcon} />
+        )}
+        <Text
+          variant="rowTitle"
+          color={isDone ? "textSecondary" : "text"}
+          numberOfLines={2}
+          style={[styles.title, isDone && styles.doneTitle]}
+        >
+          {task.title}
+        </Text>
+        {dateText && (
+          <Text
+            variant="detail"
+            color={isOverdue ? "error" : "textSecondary"}
+            maxFontSizeMultiplier={1.3}
+            style={styles.date}
+          >
+            {dateText}
+          </Text>
+        )}
+      </View>
+      {(category || details.length > 0) && (
+        <View style={styles.details}>
+          {category && <Tag label={category.name} hexColor={category.color} />}
+          {details.map(({ icon, text }) => (
+            <View key={icon} style={styles.detail}>
+              <Icon name={icon} size={14} />
+              {text && (
+                <Text variant="detail" color="textSecondary">
+                  {text}
+                </Text>
+              )}
+            </View>
+          ))}
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+function formatRowDate(instant, todayMs, { formatShortDay, formatTime }) {
+  if (instant === null) return null;
+  return isSameDay(instant, todayMs) ? formatTime(instant) : formatShortDay(instant, todayMs);
+}
+
+/** Returns [{ icon, text, label }]. label, if present, is what a screen reader says instead of text. */
+function listDetails({ subtaskCount, doneSubtaskCount, loggedSec, estimateMin, repeatRule }, { t, formatMinutes }) {
+  const loggedMin = toWholeMinutes(loggedSec);
+
+  return [
+    subtaskCount > 0 && {
+      icon: "list-outline",
+      text: `${doneSubtaskCount}/${subtaskCount}`,
+      label: t("tasks.subtasks.progress", { doneSubtaskCount, subtaskCount }),
+    },
+    (loggedMin > 0 || estimateMin !== null) && {
+      icon: "timer-outline",
+      text: estimateMin === null ? formatMinutes(loggedMin) : t("tasks.estimate.progress", { loggedMin, estimateMin }),
+    },
+    repeatRule !== null && { icon: "repeat", label: t(`tasks.repeat.${repeatRule}`) },
+  ].filter(Boolean);
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, justifyContent: "center", gap: 4, minHeight: 56, paddingRight: 14, paddingVertical: 11 },
+  heading: { flexDirection: "row", alignItems: "flex-start" },
+  urgentIcon: { marginTop: 3, marginRight: 3 },
+  title: { flex: 1 },
+  doneTitle: { textDecorationLine: "line-through" },
+  date: { marginLeft: 8, marginTop: 2 },
+  details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 10, rowGap: 4 },
+  detail: { flexDirection: "row", alignItems: "center", gap: 3 },
+});
