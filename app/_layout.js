@@ -1,4 +1,6 @@
 import { Stack } from "expo-router";
+import { FocusOffer } from "@/components/alarms/FocusOffer";
+import { HiddenWhileRinging } from "@/components/alarms/HiddenWhileRinging";
 import { RenderErrorScreen } from "@/components/shell/RenderErrorScreen";
 import { TimerMonitor } from "@/components/timer/TimerMonitor";
 import { DialogHost } from "@/components/ui/DialogHost";
@@ -6,7 +8,9 @@ import { useClockChanges } from "@/hooks/useClockChanges";
 import { useDailySnapshot } from "@/hooks/useDailySnapshot";
 import { useNativeColorScheme } from "@/hooks/useNativeColorScheme";
 import { useNotificationRouting } from "@/hooks/useNotificationRouting";
+import { useRingNavigation } from "@/hooks/useRingNavigation";
 import { useTheme } from "@/hooks/useTheme";
+import { useTimeZoneReload } from "@/hooks/useTimeZoneReload";
 
 export const ErrorBoundary = RenderErrorScreen;
 
@@ -19,12 +23,25 @@ export default function RootLayout() {
   useClockChanges();
   useDailySnapshot();
   useNotificationRouting();
+  useRingNavigation();
+  useTimeZoneReload();
 
   return (
     <>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+        screenLayout={renderScreenLayout}
+      >
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="ring" options={{ animation: "none", gestureEnabled: false }} />
+      </Stack>
+      <FocusOffer />
       <TimerMonitor />
       <DialogHost />
     </>
   );
+}
+
+function renderScreenLayout({ route, children }) {
+  return route.name === "ring" ? children : <HiddenWhileRinging>{children}</HiddenWhileRinging>;
 }

@@ -1,3 +1,4 @@
+import { createAlarmPlayer } from "@/platform/alarmPlayer";
 import { createChime } from "@/platform/chime";
 import { createCorePlatform } from "@/platform/core";
 import { seedDatabase } from "../seed";
@@ -21,11 +22,13 @@ export function createPreviewPlatform(searchParams) {
       if (searchParams.has("seed")) await seedDatabase(connection, searchParams.get("seed"));
       return connection;
     },
+    alarmPlayer: createAlarmPlayer(null),
     chime: createChime(),
     dateTimePicker: { Input: DateTimeInput },
     files: createPreviewFiles({ onArchiveDatabase: () => (isDatabaseDamaged = false) }),
     haptics: { playImpact: doNothing, playSuccess: doNothing },
     keepAwake: { activate: doNothing, deactivate: doNothing },
+    runtime: { hasStaleTimeZone: () => false, reload: doNothing },
     scheduler: createPreviewScheduler(searchParams.get("permission") ?? "granted"),
     setColorScheme: doNothing,
   };

@@ -1,21 +1,39 @@
 import { router } from "expo-router";
-import { useEffect } from "react";
+import { useContext, useEffect } from "react";
+import { isRequestCurrent } from "@/domain/alarmRequests";
+import { RING_TIMEOUT_MS } from "@/domain/alarms";
 import { syncNotifications } from "@/services/notifications.service";
-import { useServiceContext } from "./useApp";
+import { selectIsRinging } from "@/store/ring.store";
 import { openTab } from "./navigation";
+import { AppContext } from "./useApp";
 
-/** Schedules every notification again at start, and opens the screen that a tapped notification belongs to. */
+/** Schedules every notification again at start, and acts on the scheduler's events. */
 export function useNotificationRouting() {
-  const context = useServiceContext();
+  const { context, stores } = useContext(AppContext);
 
   useEffect(() => {
     syncNotifications(context, { shouldRescheduleAll: true });
 
-    return context.platform.scheduler.subscribe(({ type, request }) => {
-      if (type !== "opened") return;
-      if (request.kind === "timer") openTab("/timer");
-      if (request.kind === "notice") openTab("/alarms");
-      if (request.kind === "reminder") router.navigate({ pathname: "/task/[id]", params: { id: request.data.taskId } });
+    return context.platform.scheduler.subscribe((event) => {
+      if (event.request.kind === "alarm") handleAlarmEvent(stores, event);
+      if (event.type === "opened" && !selectIsRinging(stores.ring.getState())) openRequestScreen(event.request);
     });
-  }, [context]);
+  }, [context, stores]);
+}
+
+function handleAlarmEvent(stores, { type, request, deliveredAtMs }) {
+  const { startRing, stopRing, snoozeRing, dismissRing } = stores.ring.getState();
+  const { alarmId } = request.data;
+  const alarm = stores.alarms.getState().alarms.find(({ id }) => id === alarmId);
+  const isStillRinging = isRequestCurrent(request, alarm) && Date.now() - deliveredAtMs < RING_TIMEOUT_MS;
+
+  if (!alarm || type === "stopped") stopRing(alarmId);
+  else if (type === "snooze") snoozeRing(alarm);
+  else if (type === "dismiss") dismissRing(alarm);
+  else if (type === "received" || isStillRinging) startRing(alarm, deliveredAtMs);
+}
+
+function openRequestScreen({ kind, data }) {
+  if (kind === "reminder") router.navigate({ pathname: "/task/[id]", params: { id: data.taskId } });
+  else openTab(kind === "timer" ? "/timer" : "/alarms");
 }

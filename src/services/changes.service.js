@@ -21,6 +21,8 @@ export const ALL_TOPICS = [
 ];
 
 const NOTIFICATION_TOPICS = ["tasks", "alarms", "timer", "settings", "clock"];
+/** After these, the scheduler's own list may have changed, so the sync reads it even if no source did. */
+const FULL_SYNC_TOPICS = ["alarms", "clock"];
 
 function hasCommonTopic(firstTopics, secondTopics) {
   return firstTopics.some((topic) => secondTopics.includes(topic));
@@ -37,7 +39,8 @@ export async function commitChange(context, topics, write) {
 export async function publishChange(context, topics) {
   await Promise.all([
     context.changes.emit(topics),
-    hasCommonTopic(topics, NOTIFICATION_TOPICS) && syncNotifications(context),
+    hasCommonTopic(topics, NOTIFICATION_TOPICS) &&
+      syncNotifications(context, { canSkip: !hasCommonTopic(topics, FULL_SYNC_TOPICS) }),
   ]);
 }
 

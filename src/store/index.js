@@ -1,7 +1,9 @@
+import { createAlarmsStore } from "./alarms.store";
 import { createCategoriesStore } from "./categories.store";
 import { createNotificationsStore } from "./notifications.store";
 import { createOverlaysStore } from "./overlays.store";
 import { createProgressStore } from "./progress.store";
+import { createRingStore } from "./ring.store";
 import { createSettingsStore } from "./settings.store";
 import { createSnackbarsStore } from "./snackbars.store";
 import { createTasksStore } from "./tasks.store";
@@ -15,6 +17,8 @@ export async function createStores(context) {
     tasks: await createTasksStore(context),
     timer: await createTimerStore(context),
     progress: await createProgressStore(context),
+    alarms: await createAlarmsStore(context),
+    ring: createRingStore(context),
     notifications: await createNotificationsStore(context),
     overlays: createOverlaysStore(),
     snackbars: createSnackbarsStore(),

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { createFakeAlarmPlayer } from "./alarmPlayer";
 import { createFakeFiles } from "./files";
 import { createFakeScheduler } from "./scheduler";
 import { createSqliteDevice } from "./sqlite";
@@ -6,8 +7,10 @@ import { createSqliteDevice } from "./sqlite";
 const DEFAULT_DEVICE_LOCALE = { languageCodes: ["en"], regionCode: "GB", uses24HourClock: false };
 
 /** The counterpart of createDevicePlatform. Each fake also has the controls that a test needs. */
-export function createFakePlatform({ os = "android", permission = "granted", deviceLocale } = {}) {
+export function createFakePlatform({ os = "android", permission = "granted", deliveryDelayMs, deviceLocale } = {}) {
   const sqlite = createSqliteDevice();
+  const appState = createFakeAppState();
+  const launchTimeZone = getTimeZone();
 
   return {
     sqlite,
@@ -16,17 +19,23 @@ export function createFakePlatform({ os = "android", permission = "granted", dev
     createId: randomUUID,
     getDeviceLocale: () => ({
       ...DEFAULT_DEVICE_LOCALE,
-      timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+      timeZone: getTimeZone(),
       ...deviceLocale,
     }),
-    appState: createFakeAppState(),
+    alarmPlayer: createFakeAlarmPlayer(),
+    appState,
     chime: { play: jest.fn(async () => {}) },
     files: createFakeFiles(sqlite),
     haptics: { playImpact: jest.fn(async () => {}), playSuccess: jest.fn(async () => {}) },
     keepAwake: createFakeKeepAwake(),
-    scheduler: createFakeScheduler({ os, permission }),
+    runtime: { hasStaleTimeZone: () => getTimeZone() !== launchTimeZone, reload: jest.fn(async () => {}) },
+    scheduler: createFakeScheduler({ os, permission, deliveryDelayMs, appState }),
     setColorScheme: jest.fn(),
   };
+}
+
+function getTimeZone() {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
 function createFakeStorage() {

@@ -1,52 +1,61 @@
-/** permission is granted, undetermined, denied or limited (Android, without exact alarms and full-screen intents). */
-export function createFakeScheduler({ os, permission }) {
-  const entries = new Map();
+import { RING_TIMEOUT_MS } from "@/domain/alarms";
+import { MINUTE_MS } from "@/domain/time";
+import { createTimeoutScheduler } from "../../dev/platform/timeoutScheduler";
+
+/** Adds the notification shade and the Android alarm module to createTimeoutScheduler, which takes the other options. */
+export function createFakeScheduler({ appState, ...options }) {
+  const scheduler = createTimeoutScheduler({ ...options, onDeliver: deliverRequest });
   const listeners = new Set();
   const deliveredRequests = [];
-  let permissionName = permission;
+  /** The notifications in the shade, each as { request, deliveredAtMs }. */
+  let notifications = [];
   let launchEvent = null;
 
-  async function getPermission() {
-    const isLimited = permissionName === "limited";
-    return {
-      status: isLimited ? "granted" : permissionName,
-      canScheduleExactAlarms: !isLimited,
-      canUseFullScreenIntent: !isLimited,
-    };
-  }
+  const isNativeAlarm = (request) => options.os === "android" && request.kind === "alarm";
+  const emitEvent = (event) => listeners.forEach((listener) => listener(event));
+  const findNotification = (identifier) => notifications.findLast(({ request }) => request.identifier === identifier);
 
-  function removeRequest(identifier) {
-    clearTimeout(entries.get(identifier)?.timeoutId);
-    entries.delete(identifier);
-  }
-
-  function fireRequest(request) {
-    entries.delete(request.identifier);
-    if (!["granted", "limited"].includes(permissionName)) return;
+  function deliverRequest(request) {
+    const notification = { request, deliveredAtMs: Date.now() };
     deliveredRequests.push(request);
-    listeners.forEach((listener) => listener({ type: "received", request }));
+    notifications.push(notification);
+    if (isNativeAlarm(request) || appState.isForeground()) emitEvent({ type: "received", ...notification });
+  }
+
+  function removeNotifications(alarmId) {
+    notifications = notifications.filter(({ request }) => request.data.alarmId !== alarmId);
+  }
+
+  /** With the app killed, the next start receives the response. */
+  function emitResponse(type, identifier) {
+    const event = { type, ...findNotification(identifier) };
+    if (listeners.size === 0) launchEvent = event;
+    emitEvent(event);
+  }
+
+  function handleNativeAction(action, notification) {
+    const { alarmId, snoozeMin } = notification.request.data;
+    if (action === "snooze") {
+      const trigger = { type: "instant", atMs: Date.now() + snoozeMin * MINUTE_MS };
+      scheduler.schedule({ ...notification.request, identifier: `alarm:${alarmId}:snooze`, trigger });
+    }
+    removeNotifications(alarmId);
+    emitEvent({ type: "stopped", ...notification });
   }
 
   return {
-    pendingLimit: os === "ios" ? 64 : 450,
-    canLoopSound: os === "android",
-    getPermission,
-    requestPermission: jest.fn(() => {
-      if (permissionName === "undetermined") permissionName = "granted";
-      return getPermission();
-    }),
+    ...scheduler,
+    requestPermission: jest.fn(scheduler.requestPermission),
     openSettings: jest.fn(async () => {}),
-    listScheduled: async () => [...entries.values()].map((entry) => entry.request),
-    schedule: jest.fn(async (request) => {
-      removeRequest(request.identifier);
-      const delayMs = request.trigger.atMs - Date.now();
-      // expo-notifications accepts a past date on Android and never fires it.
-      if (delayMs > 0)
-        entries.set(request.identifier, { request, timeoutId: setTimeout(() => fireRequest(request), delayMs) });
-    }),
-    cancel: jest.fn(async (identifier) => removeRequest(identifier)),
+    listScheduled: jest.fn(scheduler.listScheduled),
+    schedule: jest.fn(scheduler.schedule),
+    cancel: jest.fn(scheduler.cancel),
+    stopRinging: async (alarmId) => removeNotifications(alarmId),
     subscribe(listener) {
       listeners.add(listener);
+      notifications
+        .filter(({ request, deliveredAtMs }) => isNativeAlarm(request) && Date.now() - deliveredAtMs < RING_TIMEOUT_MS)
+        .forEach((notification) => listener({ type: "received", ...notification }));
       if (launchEvent) listener(launchEvent);
       launchEvent = null;
       return () => listeners.delete(listener);
@@ -54,17 +63,14 @@ export function createFakeScheduler({ os, permission }) {
 
     /** The notifications that have fired, oldest first. */
     deliveredRequests,
-    setPermission(name) {
-      permissionName = name;
-    },
-    /** Taps a delivered notification. With the app killed, the next start receives the tap. */
-    tapNotification(identifier) {
-      const event = {
-        type: "opened",
-        request: deliveredRequests.findLast((request) => request.identifier === identifier),
-      };
-      if (listeners.size === 0) launchEvent = event;
-      listeners.forEach((listener) => listener(event));
+    /** The identifiers of the notifications in the shade. */
+    listPresentedIdentifiers: () => notifications.map(({ request }) => request.identifier),
+    tapNotification: (identifier) => emitResponse("opened", identifier),
+    /** action is "snooze" or "dismiss". */
+    pressNotificationAction(identifier, action) {
+      const notification = findNotification(identifier);
+      if (isNativeAlarm(notification.request)) handleNativeAction(action, notification);
+      else emitResponse(action, identifier);
     },
   };
 }

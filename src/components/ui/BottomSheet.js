@@ -30,7 +30,8 @@ export function BottomSheet({ title, hasOwnList = false, hasUnsavedChanges = fal
   const confirmDiscard = useDiscardConfirmation();
   const sheetId = useId();
   const registerSheet = useAppStore("overlays", (state) => state.registerSheet);
-  const handleForcedClose = useEffectEvent(onClose);
+  // A ringing alarm closes sheets. One with unsaved changes is only hidden, by Overlay, and then comes back.
+  const handleForcedClose = useEffectEvent(() => !hasUnsavedChanges && onClose());
 
   useEffect(() => registerSheet({ id: sheetId, close: () => handleForcedClose() }), [registerSheet, sheetId]);
 
