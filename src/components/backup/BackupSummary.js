@@ -29,13 +29,14 @@ export function BackupSummary({ file, backup }) {
       <View style={styles.counts}>
         {COUNTED_COLLECTIONS.map((collection) => {
           const count = backup.collections[collection].length;
+          const label = t(`backup.counts.${collection}`, { count });
           return (
-            <View key={collection} accessible style={styles.count}>
+            <View key={collection} accessible aria-label={`${count} ${label}`} style={styles.count}>
               <Text variant="heading" weight="bold" isTabular maxFontSizeMultiplier={1.2}>
                 {formatNumber(count)}
               </Text>
               <Text variant="detail" color="textSecondary" isCentered maxFontSizeMultiplier={1.3}>
-                {t(`backup.counts.${collection}`, { count })}
+                {label}
               </Text>
             </View>
           );
