@@ -52,8 +52,12 @@ export function saveSession(context, session, changes) {
     const nowMs = Date.now();
     const editedSession = applySessionChanges(session, changes);
     const storedSession = await selectRow(tx, sessionsTable, session.id);
+    const isTimingStored = storedSession !== null && hasSameTiming(storedSession, editedSession);
+    // Merging a backup compares updatedAt, so a save that changes nothing must not renew it.
+    if (isTimingStored && storedSession.taskId === editedSession.taskId) return;
+
     // An import or a clock change can store timing that the editor would refuse. That must not block a change of task.
-    if (!storedSession || !hasSameTiming(storedSession, editedSession)) assertValidTiming(editedSession, nowMs);
+    if (!isTimingStored) assertValidTiming(editedSession, nowMs);
     await writeSession(tx, parseEntity(sessionSchema, { ...editedSession, updatedAt: toTimestamp(nowMs) }));
   });
 }

@@ -58,9 +58,9 @@ test("tapping a bar shows its day and value in place of the average", async () =
   const headline = screen.getByLabelText(/^Study time chart/);
   expect(headline).toHaveTextContent(/^10 min.*a day on average$/);
 
-  await pressButton(/12 January: 1 h 10 min$/);
+  await pressButton(/12 January: 70 min$/);
 
-  expect(headline).toHaveTextContent(/^1 h 10 min.*12 January$/);
+  expect(headline).toHaveTextContent(/^70 min.*12 January$/);
 });
 
 test("each chart has a text summary", async () => {
@@ -71,7 +71,7 @@ test("each chart has a text summary", async () => {
   });
 
   expect(
-    screen.getByLabelText(/20 min a day on average, with a goal of 2 h.*12 January: 2 h 20 min$/),
+    screen.getByLabelText(/20 min a day on average, with a goal of 120 min.*12 January: 140 min$/),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText("History: 2 h 20 min, 100%")).toBeOnTheScreen();
   expect(screen.getByText("1 active day in the last 18 weeks")).toBeOnTheScreen();

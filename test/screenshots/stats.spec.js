@@ -27,7 +27,7 @@ test("stats of a semester", async ({ page, t, openApp, captureScreen }) => {
 
   await page.getByRole("radio", { name: t("stats.periods.month") }).click();
   await page
-    .getByRole("button", { name: /:.1.h.15/ })
+    .getByRole("button", { name: /:.75.min/ })
     .last()
     .click();
   await captureScreen("stats-month-selected");

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { LapTable } from "@/components/timer/LapTable";
 import { Button } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/Card";
@@ -24,7 +24,7 @@ export function SessionEditor({ session, laps, isNew }) {
   const { t } = useLocale();
   const form = useSessionDraft(session, isNew);
   const save = useAction(saveSession, { isExclusive: true });
-  const deletion = useDeleteSession();
+  const deletion = useDeleteSession({ isExclusive: true });
   const allowExit = useDiscardGuard(form.hasChanges);
   const getSaveError = (field) => (save.errorField === field ? save.errorMessage : null);
 
@@ -32,6 +32,16 @@ export function SessionEditor({ session, laps, isNew }) {
     if (!isSuccess) return;
     allowExit();
     closeScreen("/stats");
+  }
+
+  async function handleSave() {
+    // The keyboard would cover an error below the fields.
+    Keyboard.dismiss();
+    closeOnSuccess(await save.run(session, form.changes));
+  }
+
+  async function handleDelete() {
+    closeOnSuccess(await deletion.run(session.id));
   }
 
   /** Returns a change handler that also clears the error of the last save. */
@@ -45,12 +55,7 @@ export function SessionEditor({ session, laps, isNew }) {
   return (
     <Screen>
       <StackHeader title={t(isNew ? "stats.editor.newTitle" : "stats.editor.title")}>
-        <Button
-          size="small"
-          label={t("common.save")}
-          disabled={save.isPending}
-          onPress={async () => closeOnSuccess(await save.run(session, form.changes))}
-        />
+        <Button size="small" label={t("common.save")} disabled={save.isPending} onPress={handleSave} />
       </StackHeader>
       <InlineError message={getSaveError(null) ?? deletion.errorMessage} style={styles.error} />
       <ScrollBody>
@@ -60,6 +65,7 @@ export function SessionEditor({ session, laps, isNew }) {
           errorMessage={getSaveError("durationSec")}
           onChange={createChangeHandler(form.setDurationFields)}
         />
+        <InlineError message={getSaveError("endedAt")} style={styles.timingError} />
         <SessionFields
           draft={form.draft}
           style={styles.group}
@@ -67,7 +73,6 @@ export function SessionEditor({ session, laps, isNew }) {
           onDateChange={createChangeHandler(form.setStartDate)}
           onTimeChange={createChangeHandler(form.setStartTime)}
         />
-        <InlineError message={getSaveError("endedAt")} />
         {(isNew || form.hasTimingChanges) && <OverlapNotice draft={form.draft} style={styles.group} />}
         {laps.length > 0 && (
           <>
@@ -77,12 +82,7 @@ export function SessionEditor({ session, laps, isNew }) {
         )}
         {!isNew && (
           <RowGroup style={styles.group}>
-            <ListRow
-              icon="trash-outline"
-              tone="error"
-              label={t("stats.editor.delete")}
-              onPress={async () => closeOnSuccess(await deletion.run(session.id))}
-            />
+            <ListRow icon="trash-outline" tone="error" label={t("stats.editor.delete")} onPress={handleDelete} />
           </RowGroup>
         )}
       </ScrollBody>
@@ -92,5 +92,6 @@ export function SessionEditor({ session, laps, isNew }) {
 
 const styles = StyleSheet.create({
   error: { marginHorizontal: SCREEN_MARGIN },
+  timingError: { paddingTop: CARD_GAP, paddingBottom: 0 },
   group: { marginTop: CARD_GAP },
 });

@@ -24,9 +24,14 @@ export function SessionRow({ id, kind, taskTitle, categoryId, durationSec, compl
     >
       <Icon name={SESSION_ICONS[kind]} />
       <View style={styles.content}>
-        <Text weight="semibold" numberOfLines={2}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text weight="semibold" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          <Text color="textSecondary" isTabular maxFontSizeMultiplier={1.3}>
+            {duration}
+          </Text>
+        </View>
         <View style={styles.details}>
           <Text variant="detail" color="textSecondary">
             {detail}
@@ -34,9 +39,6 @@ export function SessionRow({ id, kind, taskTitle, categoryId, durationSec, compl
           <CategoryTag categoryId={categoryId} />
         </View>
       </View>
-      <Text color="textSecondary" isTabular maxFontSizeMultiplier={1.3}>
-        {duration}
-      </Text>
     </Touchable>
   );
 }
@@ -44,5 +46,7 @@ export function SessionRow({ id, kind, taskTitle, categoryId, durationSec, compl
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 12, paddingHorizontal: 16, paddingVertical: 10 },
   content: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: "row", alignItems: "baseline", gap: 8 },
+  title: { flex: 1 },
   details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8, rowGap: 2, minHeight: 22 },
 });

@@ -54,7 +54,13 @@ function StatTile({ tone, icon, label, value, unit, ...props }) {
     <Card accessible role="group" aria-label={summary} tone={tone} style={styles.tile} {...props}>
       <View style={styles.top}>
         <View style={styles.figure}>
-          <Text variant={getFigureVariant(value)} weight="bold" color={onContainer} maxFontSizeMultiplier={1.1}>
+          <Text
+            variant={getFigureVariant(value)}
+            weight="bold"
+            color={onContainer}
+            maxFontSizeMultiplier={1.1}
+            style={styles.value}
+          >
             {value}
           </Text>
           {unit ? (
@@ -90,6 +96,7 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingRight: 12,
   },
-  top: { flexDirection: "row", alignItems: "center" },
+  top: { flexDirection: "row" },
+  value: { lineHeight: 34 },
   figure: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 4 },
 });

@@ -8,25 +8,24 @@ import { useSettings } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
 import { BarChart } from "./BarChart";
 import { GoalLine } from "./BarPlot";
-import { buildChartBars } from "./chartBars";
+import { buildChartBars, formatChartValue } from "./chartBars";
 
 const LEGEND_LINE_WIDTH = 15;
 
 /** The chart of study time per day. Its headline is the period's average, or the value of the selected bar. */
 export function StudyTimeCard({ stats }) {
   const locale = useLocale();
-  const { t, formatDuration, formatStudyTime } = locale;
+  const { t } = locale;
   const { dailyGoalMin } = useSettings();
   const [selectedIndex, setSelectedIndex] = useState(null);
 
   const bars = buildChartBars(stats, locale);
-  const average = formatStudyTime(getDailyAverageSeconds(stats));
-  const goal = formatDuration(dailyGoalMin);
+  const average = formatChartValue(getDailyAverageSeconds(stats), locale);
   const headline = bars[selectedIndex] ?? { value: average, caption: t(`stats.chart.average.${stats.bucketUnit}`) };
   const highestBar = bars.reduce((highest, bar) => (bar.averageSec > highest.averageSec ? bar : highest));
   const summary =
     stats.totalSec > 0
-      ? t("stats.chart.summary", { average, goal, highest: highestBar.label })
+      ? t("stats.chart.summary", { average, goal: dailyGoalMin, highest: highestBar.label })
       : t("stats.noStudyTime");
 
   return (
@@ -39,7 +38,7 @@ export function StudyTimeCard({ stats }) {
               <GoalLine y={1} width={LEGEND_LINE_WIDTH} />
             </Svg>
             <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.3}>
-              {t("stats.chart.goal", { goal })}
+              {t("stats.chart.goal", { goal: dailyGoalMin })}
             </Text>
           </View>
         </View>

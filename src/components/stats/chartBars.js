@@ -1,7 +1,9 @@
 import { parseLocalDate } from "@/domain/dateRanges";
 import { getDailyAverageSeconds } from "@/domain/stats";
+import { toWholeMinutes } from "@/domain/time";
 
-const MAX_DATE_LABEL_COUNT = 4;
+/** Where the date labels are, as fractions of the axis. */
+const DATE_LABEL_POSITIONS = [1 / 8, 3 / 8, 5 / 8, 7 / 8];
 /** With more months than this, the axis names years. */
 const MAX_NAMED_MONTH_COUNT = 18;
 
@@ -16,9 +18,15 @@ export function buildChartBars(stats, locale) {
   }));
 }
 
-function describeBucket({ bucketUnit, today }, bucket, { t, formatDate, formatDateRange, formatStudyTime }) {
+/** The chart is in minutes. Less than a minute is shown in seconds, so that it does not read as zero. */
+export function formatChartValue(valueSec, { formatMinutes, formatStudyTime }) {
+  return valueSec < 60 ? formatStudyTime(valueSec) : formatMinutes(toWholeMinutes(valueSec));
+}
+
+function describeBucket({ bucketUnit, today }, bucket, locale) {
+  const { t, formatDate, formatDateRange, formatStudyTime } = locale;
   const firstDay = parseLocalDate(bucket.firstDate);
-  const value = formatStudyTime(getDailyAverageSeconds(bucket));
+  const value = formatChartValue(getDailyAverageSeconds(bucket), locale);
   if (bucketUnit === "day") {
     const caption = formatDate(firstDay, "full");
     return { value, caption, label: t("stats.labeledValue", { label: caption, value }) };
@@ -29,7 +37,11 @@ function describeBucket({ bucketUnit, today }, bucket, { t, formatDate, formatDa
       ? formatDate(firstDay, "monthYear")
       : formatDateRange(firstDay, parseLocalDate(bucket.lastDate), parseLocalDate(today));
   const params = { dates, value, total: formatStudyTime(bucket.totalSec) };
-  return { value, caption: t("stats.chart.groupCaption", params), label: t("stats.chart.groupSummary", params) };
+  return {
+    value: t("stats.chart.groupValue", params),
+    caption: t("stats.chart.groupCaption", params),
+    label: t("stats.chart.groupSummary", params),
+  };
 }
 
 /** Returns null for a bar that has no room for a label. */
@@ -40,7 +52,6 @@ function formatAxisLabel({ buckets, bucketUnit }, index, { formatDate }) {
     return firstDay.getMonth() === 0 ? String(firstDay.getFullYear()) : null;
   }
 
-  const step = Math.ceil(buckets.length / MAX_DATE_LABEL_COUNT);
-  if (index % step !== Math.floor((step - 1) / 2)) return null;
+  if (!DATE_LABEL_POSITIONS.some((position) => Math.floor(position * buckets.length) === index)) return null;
   return formatDate(firstDay, bucketUnit === "month" ? "monthShort" : "dayMonth");
 }
