@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { PRIORITIES } from "@/domain/schemas";
 import { findFirstPlanItem } from "@/domain/studyCapacity";
 import { buildStudyPlan, sumMinutes } from "@/domain/studyPlan";
