@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { ImportCalendarButton } from "@/components/tasks/ImportCalendarButton";
 import { TaskList } from "@/components/tasks/TaskList";
 import { Button } from "@/components/ui/Button";
 import { EmptyView } from "@/components/ui/EmptyView";
@@ -52,12 +53,7 @@ export default function TasksScreen() {
       ) : (
         <EmptyView icon="checkbox" title={t("tasks.empty.title")} message={t("tasks.empty.message")}>
           <Button icon="add" label={t("tasks.add")} onPress={handleAdd} />
-          <Button
-            variant="plain"
-            icon="calendar-outline"
-            label={t("calendar.title")}
-            onPress={() => router.navigate("/calendar-import")}
-          />
+          <ImportCalendarButton />
         </EmptyView>
       )}
     </Screen>

@@ -4,7 +4,16 @@ import { INJECTED_FAILURE_MESSAGE } from "./constants";
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 // expo-router's testing library replaces Reanimated with this mock, which lacks APIs that the app uses.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
-jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("react-native-keyboard-controller", () => {
+  const libraryMock = require("react-native-keyboard-controller/jest");
+  // Reanimated warns about an animated ref to a scroll view that has no native tag.
+  class KeyboardAwareScrollView extends libraryMock.KeyboardAwareScrollView {
+    getScrollableNode() {
+      return 1;
+    }
+  }
+  return { ...libraryMock, KeyboardAwareScrollView };
+});
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
 

@@ -131,7 +131,7 @@ describe("dates", () => {
     await renderNewTask();
 
     await pressButton(/^Due/);
-    await pressButton(/^Tomorrow/);
+    await pressControl("radio", /^Tomorrow/);
 
     expect(screen.getByText("Tomorrow, 11:59 PM")).toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import { addDays } from "date-fns/addDays";
 import { useState } from "react";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { RowGroup } from "@/components/ui/Card";
+import { ChoiceList } from "@/components/ui/ChoiceSheet";
 import { DateTimePrompt } from "@/components/ui/DateTimePrompt";
 import { ListRow } from "@/components/ui/ListRow";
 import { toDateOnlyDueAt } from "@/domain/tasks";
@@ -9,17 +10,25 @@ import { toTimestamp } from "@/domain/time";
 import { useLocale } from "@/hooks/useLocale";
 
 const SHORTCUTS = [
-  { labelKey: "common.today", icon: "today-outline", dayOffset: 0 },
-  { labelKey: "common.tomorrow", icon: "sunny-outline", dayOffset: 1 },
-  { labelKey: "tasks.due.inOneWeek", icon: "play-forward-outline", dayOffset: 7 },
+  { labelKey: "common.today", dayOffset: 0 },
+  { labelKey: "common.tomorrow", dayOffset: 1 },
+  { labelKey: "tasks.due.inOneWeek", dayOffset: 7 },
 ];
 
 /** A reminder and a repeat both count from the due date, so they go with it. */
 const UNDATED_FIELDS = { dueAt: null, reminderOffsetMin: null, repeatRule: null, repeatDays: 0 };
 
 export function DueSheet({ fields, nowMs, onChange, onClose }) {
-  const { t, formatDate } = useLocale();
+  const { t, formatDate, formatTime } = useLocale();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const options = SHORTCUTS.map(({ labelKey, dayOffset }) => {
+    const dueAt = toDateOnlyDueAt(addDays(nowMs, dayOffset));
+    return {
+      value: dueAt,
+      label: t(labelKey),
+      detail: `${formatDate(dueAt, "weekdayDayMonth")}, ${formatTime(dueAt)}`,
+    };
+  });
 
   function handleSelect(changes) {
     onClose();
@@ -28,20 +37,7 @@ export function DueSheet({ fields, nowMs, onChange, onClose }) {
 
   return (
     <BottomSheet title={t("tasks.fields.due")} onClose={onClose}>
-      <RowGroup>
-        {SHORTCUTS.map(({ labelKey, icon, dayOffset }) => {
-          const dueAt = toDateOnlyDueAt(addDays(nowMs, dayOffset));
-          return (
-            <ListRow
-              key={labelKey}
-              icon={icon}
-              label={t(labelKey)}
-              value={formatDate(dueAt, "weekdayDayMonth")}
-              onPress={() => handleSelect({ dueAt })}
-            />
-          );
-        })}
-      </RowGroup>
+      <ChoiceList options={options} value={fields.dueAt} onSelect={(dueAt) => handleSelect({ dueAt })} />
       <RowGroup>
         <ListRow
           icon="calendar-outline"

@@ -6,7 +6,7 @@ import { RowGroup } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { usePlatform } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
-import { ANIMATION_MS } from "@/theme/metrics";
+import { ANIMATION_MS, TOUCH_TARGET } from "@/theme/metrics";
 import { SubtaskRow } from "./SubtaskRow";
 
 /** Dragging a row's handle reorders the list. Tapping it opens a sheet that does the same without the gesture. */
@@ -44,6 +44,8 @@ export function SubtaskList({ subtasks, scrollRef, onChange, onCheck }) {
       <Sortable.Grid
         data={subtasks}
         customHandle
+        dragActivationDelay={0}
+        dragActivationFailOffset={TOUCH_TARGET}
         scrollableRef={scrollRef}
         overDrag="none"
         enableActiveItemSnap={false}

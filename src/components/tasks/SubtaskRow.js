@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Sortable from "react-native-sortables";
 import { Checkbox } from "@/components/ui/Checkbox";
@@ -11,25 +12,34 @@ import { TitleInput } from "./TitleInput";
 export function SubtaskRow({ subtask, isSelected, onSelect, onCheck, onRename, onDelete, onOpenMenu }) {
   const { t } = useLocale();
   const styles = useStyles(createStyles);
-  const { title, done } = subtask;
+  // Sortable.Grid passes new props one render late, and a native input with a stale value undoes the keystroke.
+  const [title, setTitle] = useState(subtask.title);
+
+  function handleChangeTitle(nextTitle) {
+    setTitle(nextTitle);
+    onRename(nextTitle);
+  }
 
   return (
     <View style={styles.row}>
-      <Checkbox label={title} isChecked={done} onChange={onCheck} />
+      <Checkbox label={title} isChecked={subtask.done} onChange={onCheck} />
       <TitleInput
         label={t("tasks.subtasks.name")}
         placeholder={t("tasks.subtasks.name")}
         maxLength={MAX_LENGTH.subtaskTitle}
         value={title}
-        style={[styles.title, done && styles.doneTitle]}
+        style={[styles.title, subtask.done && styles.doneTitle]}
         onFocus={onSelect}
-        onChangeText={onRename}
+        onChangeText={handleChangeTitle}
       />
       {isSelected && (
         <IconButton icon="trash-outline" iconSize={19} label={t("tasks.subtasks.delete")} onPress={onDelete} />
       )}
       <Sortable.Handle>
-        <IconButton icon="reorder-two-outline" label={t("tasks.subtasks.menu", { title })} onPress={onOpenMenu} />
+        {/* The drag starts on touch and cancels a press, so onTap serves a finger and onPress a screen reader. */}
+        <Sortable.Touchable onTap={onOpenMenu}>
+          <IconButton icon="reorder-two-outline" label={t("tasks.subtasks.menu", { title })} onPress={onOpenMenu} />
+        </Sortable.Touchable>
       </Sortable.Handle>
     </View>
   );
@@ -45,6 +55,6 @@ const createStyles = (colors) =>
       borderBottomColor: colors.border,
       backgroundColor: colors.surface,
     },
-    title: { flex: 1, paddingTop: 14, paddingBottom: 15 },
+    title: { flex: 1, marginLeft: -2, paddingTop: 14, paddingBottom: 15 },
     doneTitle: { color: colors.textSecondary, textDecorationLine: "line-through" },
   });

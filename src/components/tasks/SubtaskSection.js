@@ -38,7 +38,7 @@ export function SubtaskSection({ subtaskDraft, scrollRef, onCheck }) {
           <SubtaskList subtasks={subtasks} scrollRef={scrollRef} onChange={setSubtasks} onCheck={onCheck} />
         )}
         <View style={styles.addRow}>
-          <Icon name="add" size={22} color="primary" style={styles.addIcon} />
+          <Icon name="add" color="primary" style={styles.addIcon} />
           <TextInput
             ref={inputRef}
             label={t("tasks.subtasks.add")}
@@ -47,6 +47,7 @@ export function SubtaskSection({ subtaskDraft, scrollRef, onCheck }) {
             weight={newTitle === "" ? "semibold" : "regular"}
             maxLength={MAX_LENGTH.subtaskTitle}
             enterKeyHint="done"
+            submitBehavior="submit"
             blurOnSubmit={false}
             value={newTitle}
             style={styles.addInput}
@@ -63,6 +64,6 @@ const styles = StyleSheet.create({
   card: { padding: 0, overflow: "hidden" },
   addRow: { justifyContent: "center" },
   // The input spans the row and covers the icon, so that a tap on either focuses it.
-  addIcon: { position: "absolute", left: 15, pointerEvents: "none" },
-  addInput: { minHeight: 50, paddingLeft: 50, paddingRight: 16 },
+  addIcon: { position: "absolute", left: 16, pointerEvents: "none" },
+  addInput: { minHeight: 50, paddingLeft: 48, paddingRight: 16 },
 });

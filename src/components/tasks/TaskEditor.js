@@ -11,6 +11,7 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { Tag } from "@/components/ui/Tag";
+import { Text } from "@/components/ui/Text";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useLocale } from "@/hooks/useLocale";
 import { usePriorityOptions } from "@/hooks/usePriorityOptions";
@@ -63,7 +64,11 @@ export function TaskEditor({ task, isNew = false }) {
         />
         <TaskFieldRows fields={draft.fields} task={task} nowMs={nowMs} onChange={draft.updateFields} />
         <SubtaskSection subtaskDraft={subtaskDraft} scrollRef={scrollRef} onCheck={editor.checkSubtask} />
-        {!isNew && (
+        {isNew ? (
+          <Text variant="detail" color="textSecondary" isCentered style={styles.hint}>
+            {t("tasks.quickEntry.hint")}
+          </Text>
+        ) : (
           <>
             <TaskSessions taskId={task.id} />
             <TaskNotes taskId={task.id} />
@@ -89,5 +94,6 @@ const styles = StyleSheet.create({
   error: { marginHorizontal: SCREEN_MARGIN },
   status: { alignSelf: "flex-start", marginLeft: 4, marginTop: 4 },
   priority: { marginBottom: CARD_GAP },
+  hint: { marginTop: 24, paddingHorizontal: 8 },
   actions: { marginTop: 24 },
 });

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { startOfDay } from "date-fns/startOfDay";
-import { memo } from "react";
+import { memo, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { GoalCard } from "@/components/plan/GoalCard";
 import { RowGroupItem } from "@/components/ui/Card";
@@ -27,6 +27,11 @@ export const TaskList = memo(function TaskListContent({ query, filters, nowMs, o
   const { items, isPaged, error, reload, loadNextPage } = useTaskList({ searchText, filters, nowMs });
   const { completeTask, reopenTask, deleteTask, errorMessage } = useTaskActions();
   const todayMs = startOfDay(nowMs).getTime();
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToTop();
+  }, [query]);
 
   function renderItem({ item }) {
     const isOverdue = item.group === "overdue";
@@ -63,6 +68,7 @@ export const TaskList = memo(function TaskListContent({ query, filters, nowMs, o
     <>
       <InlineError message={errorMessage} style={styles.error} />
       <FlashList
+        ref={listRef}
         data={error ? [] : (items ?? [])}
         keyExtractor={getItemKey}
         getItemType={getItemType}

@@ -1,6 +1,7 @@
 import { Button } from "@/components/ui/Button";
 import { EmptyView } from "@/components/ui/EmptyView";
 import { useLocale } from "@/hooks/useLocale";
+import { ImportCalendarButton } from "./ImportCalendarButton";
 
 /** Explains why the list has no rows although tasks exist. */
 export function TaskListEmptyView({ hasSearchText, filters, onChangeFilters }) {
@@ -33,6 +34,8 @@ export function TaskListEmptyView({ hasSearchText, filters, onChangeFilters }) {
       message={t("tasks.noneCompleted.message")}
     />
   ) : (
-    <EmptyView icon="sunny" tone="green" title={t("tasks.allDone.title")} message={t("tasks.allDone.message")} />
+    <EmptyView icon="sunny" tone="green" title={t("tasks.allDone.title")} message={t("tasks.allDone.message")}>
+      <ImportCalendarButton />
+    </EmptyView>
   );
 }

@@ -1,7 +1,6 @@
 import { useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { InlineError } from "@/components/ui/InlineError";
-import { Text } from "@/components/ui/Text";
 import { TextInput } from "@/components/ui/TextInput";
 import { MAX_LENGTH } from "@/domain/limits";
 import { useLocale } from "@/hooks/useLocale";
@@ -33,15 +32,9 @@ export function TaskTextFields({ draft, isNew, titleError, nowMs }) {
         onChangeText={(title) => draft.updateFields({ title })}
       />
       <InlineError message={titleError} />
-      {isNew && draft.tokens.length === 0 && (
-        <Text variant="detail" color="textSecondary" style={styles.hint}>
-          {t("tasks.quickEntry.hint")}
-        </Text>
-      )}
       {draft.tokens.length > 0 && <QuickEntryChips tokens={draft.tokens} nowMs={nowMs} onRemove={draft.ignoreToken} />}
       <TextInput
         multiline
-        scrollEnabled={false}
         label={t("tasks.fields.description")}
         placeholder={t("tasks.fields.description")}
         maxLength={MAX_LENGTH.taskNotes}
@@ -56,5 +49,13 @@ export function TaskTextFields({ draft, isNew, titleError, nowMs }) {
 const styles = StyleSheet.create({
   title: { minHeight: TOUCH_TARGET, paddingHorizontal: 4, paddingTop: 10, paddingBottom: 4, fontSize: 26 },
   hint: { paddingHorizontal: 4, paddingBottom: 12 },
-  description: { minHeight: 40, paddingHorizontal: 4, paddingTop: 2, paddingBottom: 16, textAlignVertical: "top" },
+  // A long description scrolls within seven lines, so that the other fields stay in reach.
+  description: {
+    minHeight: 32,
+    maxHeight: 149,
+    marginBottom: 10,
+    paddingHorizontal: 4,
+    paddingTop: 2,
+    textAlignVertical: "top",
+  },
 });

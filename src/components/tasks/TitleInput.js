@@ -5,6 +5,7 @@ export function TitleInput({ onChangeText, ...props }) {
   return (
     <TextInput
       multiline
+      submitBehavior="blurAndSubmit"
       blurOnSubmit
       scrollEnabled={false}
       enterKeyHint="done"
