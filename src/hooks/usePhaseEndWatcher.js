@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { getRemainingMs } from "@/domain/pomodoro";
 import { MINUTE_MS } from "@/domain/time";
 import { getRunningMode, needsReconciliation } from "@/domain/timerClock";
@@ -13,18 +13,19 @@ const RETRY_DELAY_MS = 5000;
 
 /**
  * Completes a phase when it ends in the foreground, and otherwise at the next start or resume, which a tap on its
- * notification also causes. onPhaseEnd receives { session, hasEndedInForeground } once per phase.
+ * notification also causes. Returns the latest phase end, { session, hasEndedInForeground }, or null.
  */
-export function usePhaseEndWatcher(onPhaseEnd) {
+export function usePhaseEndWatcher() {
   const context = useServiceContext();
   const timerState = useTimerState();
   const isForeground = useIsForeground();
   const setUnreconciledState = useAppStore("timer", (state) => state.setUnreconciledState);
+  const [phaseEnd, setPhaseEnd] = useState(null);
 
   const runReconciliation = useEffectEvent(async (foregroundSinceMs) => {
     try {
       const { hasPhaseEnded, hasEndedInForeground, session } = await reconcileTimer(context, { foregroundSinceMs });
-      if (hasPhaseEnded) onPhaseEnd({ session, hasEndedInForeground });
+      if (hasPhaseEnded) setPhaseEnd({ session, hasEndedInForeground });
     } catch (error) {
       console.warn("reconcileTimer failed", error);
       setUnreconciledState(timerState);
@@ -44,6 +45,8 @@ export function usePhaseEndWatcher(onPhaseEnd) {
     checkTimer();
     return () => clearTimeout(timeoutId);
   }, [isForeground, timerState]);
+
+  return phaseEnd;
 }
 
 function getCheckDelayMs(timerState, nowMs) {

@@ -68,6 +68,7 @@ test("stopwatch", async ({ page, t, openApp, captureScreen }) => {
     await page.clock.fastForward(split);
   }
   await pressButton(page, t("timer.controls.stop"));
+  await expect(page.getByRole("button", { name: t("timer.save.title") })).toBeEnabled();
   await captureScreen("timer-stopwatch-laps");
 
   await pressButton(page, t("timer.save.title"));

@@ -6,7 +6,7 @@ import { ColorDot } from "@/components/ui/ColorDot";
 import { ProgressRing } from "@/components/ui/ProgressRing";
 import { useTheme } from "@/hooks/useTheme";
 
-const MIN_SIZE = 176;
+const MIN_SIZE = 160;
 const MAX_SIZE = 460;
 /** The share of the free space that the dial takes. */
 const FILL_RATIO = 0.92;

@@ -31,7 +31,7 @@ export function LinkedTaskSelector({ onSelect }) {
         >
           {task ? <PriorityBar priority={task.priority} /> : <Icon name="link" size={22} color="primary" />}
           <View style={styles.labels}>
-            <Text variant="rowTitle" numberOfLines={1}>
+            <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={isCompact ? 1.4 : 2}>
               {task?.title ?? t("timer.task.link")}
             </Text>
             {!isCompact && <TaskDetails task={task} />}
@@ -57,13 +57,14 @@ function TaskDetails({ task }) {
     );
   }
 
-  const minutes = toWholeMinutes(task.loggedSec);
+  const { categoryId, estimateMin } = task;
+  const loggedMin = toWholeMinutes(task.loggedSec);
   return (
     <View style={styles.details}>
-      <CategoryTag categoryId={task.categoryId} style={styles.category} />
+      <CategoryTag categoryId={categoryId} style={styles.category} />
       <Icon name="timer-outline" size={15} />
-      <Text variant="detail" color="textSecondary">
-        {task.estimateMin ? t("timer.task.progress", { minutes, estimate: task.estimateMin }) : formatMinutes(minutes)}
+      <Text variant="detail" color="textSecondary" style={styles.minutes}>
+        {estimateMin ? t("tasks.estimate.progress", { loggedMin, estimateMin }) : formatMinutes(loggedMin)}
       </Text>
     </View>
   );
@@ -82,4 +83,5 @@ const styles = StyleSheet.create({
   labels: { flex: 1, gap: 3 },
   details: { flexDirection: "row", alignItems: "center", gap: 4 },
   category: { marginRight: 6 },
+  minutes: { flexShrink: 0 },
 });

@@ -37,7 +37,7 @@ function useAlertProblem(isPhaseStarted) {
 
   if (permission.status === "denied") {
     const onPress = () => scheduler.openSettings("notifications");
-    return { messageKey: "timer.alerts.off", actionKey: "common.openSettings", onPress };
+    return { messageKey: "timer.alerts.off", actionKey: "timer.alerts.allow", onPress };
   }
   if (!isPhaseStarted) return null;
   if (permission.status === "undetermined") {

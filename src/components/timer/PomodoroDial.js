@@ -28,7 +28,7 @@ export function PomodoroDial({ timerState }) {
 
   function renderCenter(size) {
     const isLarge = size >= LARGE_DIAL_SIZE;
-    const labelProps = { variant: isLarge ? "body" : "tag", maxFontSizeMultiplier: isLarge ? 1.25 : 1.1 };
+    const labelProps = { variant: isLarge ? "body" : "tag", maxFontSizeMultiplier: isLarge ? 1.25 : 1 };
     return (
       <>
         <View style={[styles.half, styles.upperHalf]}>

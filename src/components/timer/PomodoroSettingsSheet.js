@@ -3,7 +3,6 @@ import { Button } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/Card";
 import { InlineError } from "@/components/ui/InlineError";
 import { ListRow } from "@/components/ui/ListRow";
-import { Stepper } from "@/components/ui/Stepper";
 import { Switch } from "@/components/ui/Switch";
 import { Text } from "@/components/ui/Text";
 import { RANGE } from "@/domain/limits";
@@ -11,6 +10,7 @@ import { useAction } from "@/hooks/useAction";
 import { useSettings } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
 import { updateSettings } from "@/services/settings.service";
+import { StepperRow } from "./StepperRow";
 
 const STEPPER_FIELDS = [
   { field: "focusMin", labelKey: "timer.phases.focus", step: 5, isMinutes: true },
@@ -29,16 +29,15 @@ export function PomodoroSettingsSheet({ onClose }) {
     <BottomSheet title={t("timer.settings.title")} onClose={onClose}>
       <RowGroup>
         {STEPPER_FIELDS.map(({ field, labelKey, step, isMinutes }) => (
-          <ListRow key={field} label={t(labelKey)}>
-            <Stepper
-              label={t(labelKey)}
-              value={settings[field]}
-              range={RANGE[field]}
-              step={step}
-              formatValue={isMinutes ? formatMinutes : String}
-              onChange={(value) => saveSettings({ [field]: value })}
-            />
-          </ListRow>
+          <StepperRow
+            key={field}
+            label={t(labelKey)}
+            value={settings[field]}
+            range={RANGE[field]}
+            step={step}
+            formatValue={isMinutes ? formatMinutes : String}
+            onChange={(value) => saveSettings({ [field]: value })}
+          />
         ))}
       </RowGroup>
       <RowGroup>

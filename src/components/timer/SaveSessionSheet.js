@@ -6,7 +6,6 @@ import { Button } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/Card";
 import { InlineError } from "@/components/ui/InlineError";
 import { ListRow } from "@/components/ui/ListRow";
-import { Stepper } from "@/components/ui/Stepper";
 import { Text } from "@/components/ui/Text";
 import { toWholeMinutes } from "@/domain/time";
 import { formatElapsedTime } from "@/domain/timerClock";
@@ -14,6 +13,7 @@ import { useAction } from "@/hooks/useAction";
 import { useAppStore, usePlatform } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
 import { saveStopwatchSession } from "@/services/stopwatch.service";
+import { StepperRow } from "./StepperRow";
 
 export function SaveSessionSheet({ elapsedSec, lapCount, onClose }) {
   const { t } = useLocale();
@@ -84,25 +84,21 @@ function DurationSteppers({ totalMin, maxMin, onChange }) {
       </Text>
       <RowGroup>
         {maxMin >= 60 && (
-          <ListRow label={t("timer.save.hours")}>
-            <Stepper
-              label={t("timer.save.hours")}
-              value={hours}
-              range={{ min: minutes === 0 ? 1 : 0, max: Math.floor(maxMin / 60) }}
-              onChange={(value) => onChange(value * 60 + minutes)}
-            />
-          </ListRow>
-        )}
-        <ListRow label={t("timer.save.minutes")}>
-          <Stepper
-            label={t("timer.save.minutes")}
-            value={totalMin}
-            range={{ min: 1, max: maxMin }}
-            step={maxMin > 15 ? 5 : 1}
-            formatValue={() => String(minutes)}
-            onChange={onChange}
+          <StepperRow
+            label={t("timer.save.hours")}
+            value={hours}
+            range={{ min: minutes === 0 ? 1 : 0, max: Math.floor(maxMin / 60) }}
+            onChange={(value) => onChange(value * 60 + minutes)}
           />
-        </ListRow>
+        )}
+        <StepperRow
+          label={t("timer.save.minutes")}
+          value={totalMin}
+          range={{ min: 1, max: maxMin }}
+          step={maxMin > 15 ? 5 : 1}
+          formatValue={() => String(minutes)}
+          onChange={onChange}
+        />
       </RowGroup>
     </>
   );

@@ -1,7 +1,8 @@
-import { router, useFocusEffect } from "expo-router";
+import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
+import { openSession } from "@/components/sessions/sessionLinks";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { ProgressRing } from "@/components/ui/ProgressRing";
@@ -15,7 +16,7 @@ import { ANIMATION_MS, RADIUS } from "@/theme/metrics";
 
 /** Reports the session just saved and today's goal, until the next control or until the student leaves the tab. */
 export function SavedSessionCard() {
-  const { t, formatDuration } = useLocale();
+  const { t, formatDuration, formatStudyTime } = useLocale();
   const styles = useStyles(createStyles);
   const { dailyGoalMin } = useSettings();
   const todayMin = useAppStore("progress", (state) => toWholeMinutes(state.todaySec));
@@ -26,20 +27,17 @@ export function SavedSessionCard() {
 
   if (!session) return null;
 
-  const { id, durationSec } = session;
-  const duration =
-    durationSec < 60 ? t("timer.seconds", { seconds: durationSec }) : formatDuration(toWholeMinutes(durationSec));
   const isGoalReached = todayMin >= dailyGoalMin;
 
   return (
     <Animated.View entering={FadeIn.duration(ANIMATION_MS)} style={styles.card}>
-      <Touchable style={styles.summary} onPress={() => router.navigate({ pathname: "/session/[id]", params: { id } })}>
+      <Touchable style={styles.summary} onPress={() => openSession(session.id)}>
         <ProgressRing size={42} strokeWidth={5} progress={todayMin / dailyGoalMin} trackColor="surface">
           <Icon name={isGoalReached ? "trophy" : "checkmark"} size={18} color="primary" />
         </ProgressRing>
         <View style={styles.labels}>
           <Text variant="rowTitle" color="onContainer" maxFontSizeMultiplier={1.4}>
-            {t("timer.saved.title", { duration })}
+            {t("timer.saved.title", { duration: formatStudyTime(session.durationSec) })}
           </Text>
           <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.4}>
             {isGoalReached

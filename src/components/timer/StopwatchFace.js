@@ -18,7 +18,7 @@ export function StopwatchDial({ timerState }) {
       <Dial progress={sweep} tone="accent" isDimmed={isStopped}>
         {(size) => <StopwatchDigits timerState={timerState} width={size * 0.74} />}
       </Dial>
-      <Text variant="detail" color="textSecondary" isCentered>
+      <Text variant="detail" color="textSecondary" isCentered maxFontSizeMultiplier={1.2}>
         {t("timer.laps.hint")}
       </Text>
     </>

@@ -7,7 +7,7 @@ import { useIsCompactHeight } from "@/hooks/useTimerAppearance";
 import { RADIUS } from "@/theme/metrics";
 
 /** Three labels share one row, so each shrinks to fit instead of breaking inside its only word. */
-const LABEL_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.3 };
+const LABEL_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 /** The row of a timer's buttons. leading, main and trailing are each { icon, label, disabled, onPress }. */
 export function TimerControls({ leading, main, trailing, tone = "accent" }) {
@@ -20,7 +20,13 @@ export function TimerControls({ leading, main, trailing, tone = "accent" }) {
       <SideButton {...leading} />
       <Touchable style={[styles.button, styles.main, { backgroundColor: primary }]} onPress={main.onPress}>
         <Icon name={main.icon} size={22} color={onPrimary} />
-        <Text {...LABEL_PROPS} variant="heading" color={onPrimary} style={styles.mainLabel}>
+        <Text
+          {...LABEL_PROPS}
+          variant="heading"
+          color={onPrimary}
+          maxFontSizeMultiplier={isCompact ? 1.1 : 1.3}
+          style={styles.mainLabel}
+        >
           {main.label}
         </Text>
       </Touchable>
@@ -35,7 +41,7 @@ function SideButton({ icon, label, disabled, onPress }) {
   return (
     <Touchable disabled={disabled} style={[styles.button, styles.side]} onPress={onPress}>
       <Icon name={icon} color="text" />
-      <Text {...LABEL_PROPS} variant="detail" weight="medium" color="textSecondary">
+      <Text {...LABEL_PROPS} variant="detail" weight="medium" color="textSecondary" maxFontSizeMultiplier={1.25}>
         {label}
       </Text>
     </Touchable>

@@ -1,13 +1,15 @@
 import { usePathname } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
 import { AccessibilityInfo } from "react-native";
 import { toWholeMinutes } from "@/domain/time";
 import { getRunningMode } from "@/domain/timerClock";
-import { useAppStore, usePlatform } from "@/hooks/useApp";
+import { useAppStore, usePlatform, useSettings } from "@/hooks/useApp";
 import { useIsForeground } from "@/hooks/useIsForeground";
 import { useKeepAwake } from "@/hooks/useKeepAwake";
 import { useLocale } from "@/hooks/useLocale";
 import { usePhaseEndWatcher } from "@/hooks/usePhaseEndWatcher";
 import { useTimerState } from "@/hooks/useTimer";
+import { selectIsRinging } from "@/store/ring.store";
 
 /**
  * Keeps the screen on while a timer runs and announces each phase end, whichever screen is showing. It is a component,
@@ -16,31 +18,42 @@ import { useTimerState } from "@/hooks/useTimer";
 export function TimerMonitor() {
   const { t, formatMinutes } = useLocale();
   const { chime, haptics } = usePlatform();
-  const timerState = useTimerState();
+  const { dailyGoalMin } = useSettings();
+  const isRunning = getRunningMode(useTimerState()) !== null;
   const pathname = usePathname();
   const isForeground = useIsForeground();
+  const isAlarmRinging = useAppStore("ring", selectIsRinging);
+  const todayMin = useAppStore("progress", (state) => toWholeMinutes(state.todaySec));
   const setSavedSession = useAppStore("timer", (state) => state.setSavedSession);
   const showSnackbar = useAppStore("snackbars", (state) => state.showSnackbar);
+  const phaseEnd = usePhaseEndWatcher();
+  useKeepAwake(isForeground && isRunning);
 
-  function handlePhaseEnd({ session, hasEndedInForeground }) {
+  const announcePhaseEnd = useEffectEvent(({ session, hasEndedInForeground }) => {
     const message = session
-      ? t("timer.phaseEnd.focus", { duration: formatMinutes(toWholeMinutes(session.durationSec)) })
+      ? t("timer.phaseEnd.focus", {
+          duration: formatMinutes(toWholeMinutes(session.durationSec)),
+          progress: t("common.todayProgress", { minutes: todayMin, goal: dailyGoalMin }),
+        })
       : t("timer.phaseEnd.break");
-    const isPomodoroVisible = pathname === "/timer" && timerState.mode === "pomodoro";
 
-    setSavedSession(session);
-    if (isPomodoroVisible) AccessibilityInfo.announceForAccessibility(message);
-    else showSnackbar({ message });
+    if (pathname === "/timer") {
+      setSavedSession(session);
+      AccessibilityInfo.announceForAccessibility(message);
+    } else {
+      showSnackbar({ message });
+    }
 
     // In the background the notification has made the sound. The chime's audio mode could mute a ringing alarm.
-    if (hasEndedInForeground && pathname !== "/ring") {
+    if (hasEndedInForeground && !isAlarmRinging) {
       haptics.playSuccess();
       chime.play().catch((error) => console.warn("chime.play failed", error));
     }
-  }
+  });
 
-  useKeepAwake(isForeground && getRunningMode(timerState) !== null);
-  usePhaseEndWatcher(handlePhaseEnd);
+  useEffect(() => {
+    if (phaseEnd) announcePhaseEnd(phaseEnd);
+  }, [phaseEnd]);
 
   return null;
 }

@@ -16,7 +16,7 @@ export function UpNextRow({ timerState }) {
 
   return (
     <View style={styles.row}>
-      <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.label}>
+      <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.2} style={styles.label}>
         {t("timer.upNext", { phase: t(`timer.phases.${phase}`), duration })}
       </Text>
       <Button
