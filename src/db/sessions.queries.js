@@ -33,12 +33,12 @@ export function selectSessionLaps(db, sessionId) {
   return selectRows(db, lapsTable, 'WHERE session_id = ? ORDER BY "index"', [sessionId]);
 }
 
-/** Returns the latest session other than id that intersects the interval and began after startedAfter, or null. */
-export function selectOverlappingSession(db, { id, startedAt, endedAt, startedAfter }) {
+/** Among the sessions dated within a range, returns the latest other one that shares time with this one, or null. */
+export function selectOverlappingSession(db, { id, startedAt, endedAt }, { firstDate, lastDate }) {
   return db.getFirst(
     `SELECT started_at AS startedAt, ended_at AS endedAt FROM sessions
-     WHERE started_at > ? AND started_at < ? AND ended_at > ? AND id <> ?
+     WHERE local_date BETWEEN ? AND ? AND started_at < ? AND ended_at > ? AND id <> ?
      ORDER BY started_at DESC LIMIT 1`,
-    [startedAfter, endedAt, startedAt, id],
+    [firstDate, lastDate, endedAt, startedAt, id],
   );
 }

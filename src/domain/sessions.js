@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS, toLocalDate, toTimestamp } from "./time";
 import { ValidationError } from "./validation";
 
 /** The longest duration that the session editor accepts. */
-export const MAX_SESSION_SEC = 24 * 60 * 60;
+const MAX_SESSION_SEC = 24 * 60 * 60;
 
 /** Returns an untimed session that starts on a whole minute and ends within the minute before nowMs. */
 export function buildManualSession({ id, taskId, durationSec, nowMs }) {

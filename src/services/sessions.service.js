@@ -6,15 +6,10 @@ import {
   selectTaskSessionTotals,
 } from "@/db/sessions.queries";
 import { sessionsTable, settingsTable, tasksTable } from "@/db/tables";
+import { shiftDate } from "@/domain/dateRanges";
 import { sessionSchema } from "@/domain/schemas";
-import {
-  applySessionChanges,
-  assertValidTiming,
-  buildManualSession,
-  hasSameTiming,
-  MAX_SESSION_SEC,
-} from "@/domain/sessions";
-import { SECOND_MS, toTimestamp } from "@/domain/time";
+import { applySessionChanges, assertValidTiming, buildManualSession, hasSameTiming } from "@/domain/sessions";
+import { toLocalDate, toTimestamp } from "@/domain/time";
 import { parseEntity } from "@/domain/validation";
 import { commitChange } from "./changes.service";
 
@@ -41,9 +36,10 @@ export async function getNewSessionDetail(context, { taskId = null }) {
 }
 
 /** Returns { startedAt, endedAt } of another session that shares time with this one, or null. */
-export function findOverlappingSession(context, { id, startedAt, endedAt }) {
-  const startedAfter = toTimestamp(Date.parse(startedAt) - MAX_SESSION_SEC * SECOND_MS);
-  return selectOverlappingSession(context.db, { id, startedAt, endedAt, startedAfter });
+export function findOverlappingSession(context, session) {
+  // A session of the previous day can run past midnight.
+  const range = { firstDate: shiftDate(toLocalDate(session.startedAt), -1), lastDate: toLocalDate(session.endedAt) };
+  return selectOverlappingSession(context.db, session, range);
 }
 
 /** Stores a new or existing session with changes applied: any of { taskId, startedAt, durationSec }. */

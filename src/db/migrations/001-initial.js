@@ -55,7 +55,7 @@ CREATE TABLE sessions (
 ) STRICT;
 CREATE INDEX sessions_by_task ON sessions (task_id, duration_sec);
 CREATE INDEX sessions_by_date ON sessions (local_date, duration_sec);
-CREATE INDEX sessions_by_start ON sessions (started_at);
+CREATE INDEX sessions_by_start ON sessions (local_date, started_at);
 
 CREATE TABLE laps (
   id TEXT PRIMARY KEY,
