@@ -43,6 +43,11 @@ export function StudyCard() {
           value={formatNumber(categoryCount)}
           onPress={() => router.navigate("/categories")}
         />
+        <ListRow
+          icon="school-outline"
+          label={t("calendar.title")}
+          onPress={() => router.navigate("/calendar-import")}
+        />
       </RowGroup>
       {openSheet === "pomodoro" && <PomodoroSettingsSheet onClose={closeSheet} />}
       {openSheet === "dailyGoal" && <DailyGoalSheet onClose={closeSheet} />}
