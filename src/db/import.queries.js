@@ -1,5 +1,21 @@
 import { COLLECTION_TABLES, lapsTable, toColumn } from "./tables";
 
+const BULK_CACHE_KIB = 65_536;
+const DEFAULT_CACHE_KIB = 2000;
+
+/**
+ * Like db.runTransaction, with a larger page cache. Random ids touch every index page in each batch, and the default
+ * cache would write and read those pages again each time.
+ */
+export async function runBulkTransaction(db, write) {
+  await db.runScript(`PRAGMA cache_size = -${BULK_CACHE_KIB}`);
+  try {
+    await db.runTransaction(write);
+  } finally {
+    await db.runScript(`PRAGMA cache_size = -${DEFAULT_CACHE_KIB}`);
+  }
+}
+
 /** Resolves to a Map from id to updatedAt for each collection that has that field. */
 export async function selectRowVersions(db) {
   const versions = {};

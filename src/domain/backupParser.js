@@ -79,8 +79,8 @@ function parseObject(schema, input, location) {
 }
 
 function quoteValue(value) {
-  const json = JSON.stringify(value);
-  return json.length > MAX_QUOTED_VALUE_LENGTH ? `${json.slice(0, MAX_QUOTED_VALUE_LENGTH)}…` : json;
+  const text = typeof value === "string" ? `“${value}”` : JSON.stringify(value);
+  return text.length > MAX_QUOTED_VALUE_LENGTH ? `${text.slice(0, MAX_QUOTED_VALUE_LENGTH)}…` : text;
 }
 
 function checkIds(collections) {

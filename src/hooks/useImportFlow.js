@@ -1,4 +1,5 @@
 import { useRef, useState } from "react";
+import { createStore } from "zustand/vanilla";
 import { InvalidBackupError } from "@/domain/backupFormat";
 import { readBackup } from "@/services/import.service";
 
@@ -7,13 +8,16 @@ import { readBackup } from "@/services/import.service";
  *
  * status    other fields
  * idle
- * reading   progress
+ * reading
  * invalid   error, an InvalidBackupError
  * ready     file, backup, hasWriteFailed
- * writing   progress
+ * writing
+ *
+ * progressStore holds the completed fraction of reading or writing. It is a store so that only its bar renders again.
  */
 export function useImportFlow(platform) {
   const [state, setState] = useState({ status: "idle" });
+  const [progressStore] = useState(() => createStore(() => 0));
   const stepController = useRef(null);
   const isPickerOpen = useRef(false);
 
@@ -23,9 +27,10 @@ export function useImportFlow(platform) {
     stepController.current = new AbortController();
     const { signal } = stepController.current;
     const setStepState = (nextState) => !signal.aborted && setState(nextState);
-    const onProgress = (progress) => setStepState({ status, progress });
+    const onProgress = (progress) => !signal.aborted && progressStore.setState(progress);
 
     onProgress(0);
+    setStepState({ status });
     return { signal, setStepState, onProgress };
   }
 
@@ -74,6 +79,7 @@ export function useImportFlow(platform) {
   return {
     ...state,
     isActive: state.status !== "idle",
+    progressStore,
     pickFile,
     openFile,
     writeBackup,

@@ -1,9 +1,10 @@
-import { compactDatabase, resetDatabase } from "@/db/import.queries";
-import { ALL_TOPICS, commitChange } from "./changes.service";
+import { compactDatabase, resetDatabase, runBulkTransaction } from "@/db/import.queries";
+import { ALL_TOPICS, publishChange } from "./changes.service";
 
 /** Publishing the change also cancels the scheduled notifications and clears the cached appearance. */
 export async function eraseAllData(context) {
-  await commitChange(context, ALL_TOPICS, resetDatabase);
+  await runBulkTransaction(context.db, resetDatabase);
+  await publishChange(context, ALL_TOPICS);
   // Files go first, because VACUUM needs free disk space.
   await context.platform.files.deleteAllFiles();
   await compactDatabase(context.db);

@@ -5,6 +5,7 @@ import {
   relinkTimer,
   renumberCollidingSubtasks,
   restoreLinks,
+  runBulkTransaction,
   selectRowVersions,
 } from "@/db/import.queries";
 import { selectSingleton, updateSingleton, upsertRows } from "@/db/rows.queries";
@@ -35,7 +36,7 @@ export async function importBackup(context, backup, { mode, signal, onProgress }
   let snapshotName = null;
 
   try {
-    await context.db.runTransaction(async (tx) => {
+    await runBulkTransaction(context.db, async (tx) => {
       const totalRowCount = (await selectTotalRowCount(tx)) + countRows(backup.collections);
       const reportRows = createProgressReporter(totalRowCount, { signal, onProgress });
       snapshotName = await writeSnapshot(context, tx, "import", reportRows);

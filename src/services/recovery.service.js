@@ -1,3 +1,4 @@
+import { runBulkTransaction } from "@/db/import.queries";
 import { countRows } from "@/domain/backupFormat";
 import { closeContext, openContext } from "./context.service";
 import { createProgressReporter, replaceData } from "./import.service";
@@ -11,7 +12,8 @@ export async function recoverDatabase(platform, backup, progressOptions = {}) {
   const unarchiveDatabase = await platform.files.archiveDatabase(`damaged-${Date.now()}`);
   try {
     const context = await openContext(platform);
-    await context.db.runTransaction((tx) => replaceData(tx, backup, reportRows)).finally(() => closeContext(context));
+    const writeBackup = (tx) => replaceData(tx, backup, reportRows);
+    await runBulkTransaction(context.db, writeBackup).finally(() => closeContext(context));
   } catch (error) {
     // Otherwise the next start would open an empty database, although the original may only have lacked disk space.
     await unarchiveDatabase();

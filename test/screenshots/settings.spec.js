@@ -42,6 +42,7 @@ test("import and snapshots", async ({ page, t, openApp, captureScreen }) => {
   await page.getByText(t("backup.snapshotHint")).waitFor();
   await captureScreen("backup-summary");
   await pressButton(page, t("backup.modes.merge.label"));
+  await page.getByText(/^\d\d\s?%$/).waitFor();
   await captureScreen("backup-progress");
   await page.getByText(t("backup.outcomes.completed")).waitFor({ timeout: 60_000 });
 

@@ -1,15 +1,17 @@
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { useStore } from "zustand";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/useLocale";
 import { useStyles } from "@/hooks/useTheme";
 import { ANIMATION_MS } from "@/theme/metrics";
 
-/** progress is a fraction from 0 to 1. */
-export function ImportProgress({ label, progress }) {
+/** progressStore holds a fraction from 0 to 1. */
+export function ImportProgress({ label, progressStore }) {
   const { t } = useLocale();
   const styles = useStyles(createStyles);
+  const progress = useStore(progressStore);
   const percent = Math.floor(progress * 100);
   const fillStyle = useAnimatedStyle(() => ({
     transform: [{ scaleX: withTiming(progress, { duration: ANIMATION_MS }) }],

@@ -27,7 +27,7 @@ export function ImportStep({ flow, children }) {
 
   return (
     <>
-      <ImportProgress label={t(`backup.progress.${flow.status}`)} progress={flow.progress} />
+      <ImportProgress label={t(`backup.progress.${flow.status}`)} progressStore={flow.progressStore} />
       <Button variant="tinted" tone="slate" label={t("common.cancel")} onPress={flow.closeImport} />
     </>
   );

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { Modal, ScrollView, StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
+import { EmptyView } from "@/components/ui/EmptyView";
 import { Notice } from "@/components/ui/Notice";
 import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { StackHeader } from "@/components/ui/StackHeader";
@@ -31,18 +32,18 @@ export function RecoveryScreen({ platform, onRecovered, onClose }) {
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={handleBack}>
       <ScreenFrame>
         <StackHeader title={t("backup.recovery.title")} onBack={handleBack} />
-        <ScrollView contentContainerStyle={styles.content}>
-          {flow.isActive ? (
+        {flow.isActive ? (
+          <ScrollView contentContainerStyle={styles.content}>
             <ImportStep flow={flow}>
               <Button label={t("backup.recovery.confirm")} onPress={handleRestore} />
               <Text variant="detail" color="textSecondary" isCentered>
                 {t("backup.recovery.warning")}
               </Text>
             </ImportStep>
-          ) : (
-            <RecoverySources platform={platform} flow={flow} />
-          )}
-        </ScrollView>
+          </ScrollView>
+        ) : (
+          <RecoverySources platform={platform} flow={flow} />
+        )}
       </ScreenFrame>
     </Modal>
   );
@@ -59,18 +60,38 @@ function RecoverySources({ platform, flow }) {
 
   if (snapshots === null) return null;
 
-  const textKey = snapshots.length > 0 ? "backup.recovery.withSnapshots" : "backup.recovery.withoutSnapshots";
+  const pickButton = (
+    <Button
+      variant="tinted"
+      icon="folder-open-outline"
+      label={t("backup.recovery.chooseFile")}
+      onPress={flow.pickFile}
+    />
+  );
+
+  if (snapshots.length === 0) {
+    return (
+      <EmptyView
+        icon="document-text"
+        title={t("backup.recovery.withoutSnapshots.title")}
+        message={t("backup.recovery.withoutSnapshots.message")}
+      >
+        {pickButton}
+      </EmptyView>
+    );
+  }
+
   return (
-    <>
-      <Notice icon="shield-checkmark" tone="accent" title={t(`${textKey}.title`)} message={t(`${textKey}.message`)} />
-      {snapshots.length > 0 && <SnapshotList snapshots={snapshots} onSelect={flow.openFile} />}
-      <Button
-        variant="tinted"
-        icon="folder-open-outline"
-        label={t("backup.recovery.chooseFile")}
-        onPress={flow.pickFile}
+    <ScrollView contentContainerStyle={styles.content}>
+      <Notice
+        icon="shield-checkmark"
+        tone="accent"
+        title={t("backup.recovery.withSnapshots.title")}
+        message={t("backup.recovery.withSnapshots.message")}
       />
-    </>
+      <SnapshotList snapshots={snapshots} onSelect={flow.openFile} />
+      {pickButton}
+    </ScrollView>
   );
 }
 
