@@ -7,6 +7,8 @@ export const ALARM_SOUNDS = ["chime", "sunrise", "marimba", "bells", "pulse"];
 export const EVERY_DAY = 0b1111111;
 /** An alarm that nobody answers stops after this long. */
 export const RING_TIMEOUT_MS = 10 * MINUTE_MS;
+/** Alternating off and on durations, in milliseconds. */
+export const VIBRATION_PATTERN = [0, 700, 900];
 
 export const DEFAULT_ALARM = {
   time: "07:00",

@@ -38,6 +38,7 @@ export function buildNotificationRequests(
   const lateRequests = pendingRequests.filter((request) => isAwaitingDelivery(request.trigger, nowMs));
   const isLate = ({ identifier }) => lateRequests.some((request) => request.identifier === identifier);
   const isFuture = (request) => isUpcoming(request.trigger, nowMs);
+  const canStillFire = (request) => isFuture(request) || isLate(request);
   const alarmsById = new Map(alarms.map((alarm) => [alarm.id, alarm]));
   const currentRequests = pendingRequests.filter((request) =>
     isRequestCurrent(request, alarmsById.get(request.data.alarmId)),
@@ -47,9 +48,7 @@ export function buildNotificationRequests(
     ...buildTimerRequests(timerState, locale).filter(isFuture),
     ...lateRequests.filter((request) => request.kind === "timer"),
   ]);
-  const snoozes = currentRequests.filter(
-    (request) => isSnoozeRequest(request) && (isFuture(request) || isLate(request)),
-  );
+  const snoozes = currentRequests.filter((request) => isSnoozeRequest(request) && canStillFire(request));
   const alarmRequests = alarms.flatMap((alarm) => (alarm.enabled ? buildAlarmRequests(alarm, nowMs, locale) : []));
   const slotCount = pendingLimit - RESERVED_SLOT_COUNT;
 
@@ -58,7 +57,7 @@ export function buildNotificationRequests(
     ...fitAlarmRequests(sortByFireTime(alarmRequests, nowMs), slotCount - snoozes.length, nowMs, locale),
     ...currentRequests.filter(isLate),
     ...(canLoopSound ? [] : listFollowUps([...snoozes, ...alarmRequests], currentRequests, nowMs)),
-    ...buildReminderRequests(tasks, locale).filter((request) => isFuture(request) || isLate(request)),
+    ...buildReminderRequests(tasks, canStillFire, slotCount, locale),
   ]);
   return [...timerRequests, ...otherRequests.slice(0, slotCount)];
 }
@@ -114,18 +113,23 @@ function buildTimerRequests({ phase, phaseEndsAt }, { t }) {
   ];
 }
 
-function buildReminderRequests(tasks, { t, formatDateTime }) {
+/** Formatting a date is slow on Hermes, so only the maxCount soonest reminders are built. */
+function buildReminderRequests(tasks, shouldInclude, maxCount, { t, formatDateTime }) {
   return tasks
-    .map((task) => {
-      const atMs = getReminderTimeMs(task);
-      return {
-        identifier: `reminder:${task.id}`,
-        kind: "reminder",
-        title: task.title,
-        body: t("notifications.reminderBody", { due: formatDateTime(task.dueAt, atMs) }),
-        trigger: { type: "instant", atMs },
-        data: { taskId: task.id },
-      };
-    })
-    .sort((first, second) => first.trigger.atMs - second.trigger.atMs);
+    .map((task) => ({
+      task,
+      identifier: `reminder:${task.id}`,
+      trigger: { type: "instant", atMs: getReminderTimeMs(task) },
+    }))
+    .filter(shouldInclude)
+    .sort((first, second) => first.trigger.atMs - second.trigger.atMs)
+    .slice(0, maxCount)
+    .map(({ task, identifier, trigger }) => ({
+      identifier,
+      kind: "reminder",
+      title: task.title,
+      body: t("notifications.reminderBody", { due: formatDateTime(task.dueAt, trigger.atMs) }),
+      trigger,
+      data: { taskId: task.id },
+    }));
 }

@@ -24,7 +24,7 @@ export function useAlarmText() {
 
   /** Returns "5 h 19 min" within a day, and "3 days 22 h" beyond. */
   function formatTimeUntil(ringMs, nowMs) {
-    const totalMinutes = Math.ceil((ringMs - nowMs) / MINUTE_MS);
+    const totalMinutes = Math.max(1, Math.floor(ringMs / MINUTE_MS) - Math.floor(nowMs / MINUTE_MS));
     if (totalMinutes < DAY_MIN) return formatDuration(totalMinutes);
 
     const days = t("alarms.days", { count: Math.floor(totalMinutes / DAY_MIN) });

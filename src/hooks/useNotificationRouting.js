@@ -25,12 +25,13 @@ function handleAlarmEvent(stores, { type, request, deliveredAtMs }) {
   const { startRing, stopRing, snoozeRing, dismissRing } = stores.ring.getState();
   const { alarmId } = request.data;
   const alarm = stores.alarms.getState().alarms.find(({ id }) => id === alarmId);
-  const isStillRinging = isRequestCurrent(request, alarm) && Date.now() - deliveredAtMs < RING_TIMEOUT_MS;
+  const hasTimedOut = Date.now() - deliveredAtMs >= RING_TIMEOUT_MS;
 
   if (!alarm || type === "stopped") stopRing(alarmId);
   else if (type === "snooze") snoozeRing(alarm);
   else if (type === "dismiss") dismissRing(alarm);
-  else if (type === "received" || isStillRinging) startRing(alarm, deliveredAtMs);
+  else if (hasTimedOut) stopRing(alarmId);
+  else if (type === "received" || isRequestCurrent(request, alarm)) startRing(alarm, deliveredAtMs);
 }
 
 function openRequestScreen({ kind, data }) {

@@ -1,9 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { Vibration } from "react-native";
+import { VIBRATION_PATTERN } from "@/domain/alarms";
 import { createQueue } from "@/domain/queue";
-
-/** Alternating off and on durations, in milliseconds. */
-export const VIBRATION_PATTERN = [0, 700, 900];
 
 const SOUND_SOURCES = {
   bells: require("../../assets/sounds/bells.wav"),

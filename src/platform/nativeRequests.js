@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import { VIBRATION_PATTERN } from "@/domain/alarms";
 import { getFireTimeMs, parseDate, parseTime } from "@/domain/triggers";
-import { VIBRATION_PATTERN } from "./alarmPlayer";
 
 const { AndroidAudioUsage, AndroidImportance, SchedulableTriggerInputTypes: TriggerType } = Notifications;
 
@@ -93,14 +93,15 @@ function buildAlarmActions(t) {
 }
 
 function toNativeTrigger(trigger) {
-  if (trigger.type === "daily") return { type: TriggerType.DAILY, ...parseTime(trigger.time) };
-  if (trigger.type === "weekly") {
-    // expo-notifications numbers weekdays from 1 (Sunday); weekdayIndex starts at 0 (Monday).
-    return { type: TriggerType.WEEKLY, weekday: ((trigger.weekdayIndex + 1) % 7) + 1, ...parseTime(trigger.time) };
-  }
-  if (trigger.type === "wallClock" && Platform.OS === "ios") {
-    return { type: TriggerType.CALENDAR, ...parseDate(trigger.date), ...parseTime(trigger.time) };
-  }
   // Android has no calendar trigger. The module recomputes a wallClock alarm's instant when the time zone changes.
-  return { type: TriggerType.DATE, date: getFireTimeMs(trigger) };
+  if (trigger.type === "instant" || (trigger.type === "wallClock" && Platform.OS === "android")) {
+    return { type: TriggerType.DATE, date: getFireTimeMs(trigger) };
+  }
+
+  const { hour, minute, second } = parseTime(trigger.time);
+  if (trigger.type === "wallClock")
+    return { type: TriggerType.CALENDAR, ...parseDate(trigger.date), hour, minute, second };
+  if (trigger.type === "daily") return { type: TriggerType.DAILY, hour, minute };
+  // expo-notifications numbers weekdays from 1 (Sunday); weekdayIndex starts at 0 (Monday).
+  return { type: TriggerType.WEEKLY, weekday: ((trigger.weekdayIndex + 1) % 7) + 1, hour, minute };
 }
