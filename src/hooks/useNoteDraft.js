@@ -44,6 +44,7 @@ export function useNoteDraft(loadedNote) {
 
   return {
     note,
+    savedNote,
     editNote,
     saveDraft,
     hasSaveFailed,

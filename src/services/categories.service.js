@@ -5,8 +5,11 @@ import { findLeastUsedColor, isSameName } from "@/domain/categories";
 import { categorySchema } from "@/domain/schemas";
 import { toTimestamp } from "@/domain/time";
 import { parseEntity, ValidationError } from "@/domain/validation";
-import { ACCENTS, getAccentHex } from "@/theme/colors";
+import { getAccentHex } from "@/theme/colors";
 import { commitChange } from "./changes.service";
+
+/** Ordered so that categories created one after another get clearly different hues. */
+const CATEGORY_ACCENTS = ["blue", "orange", "green", "violet", "pink", "teal", "amber", "sky", "indigo", "slate"];
 
 export async function listCategories(context) {
   const categories = await selectRows(context.db, categoriesTable);
@@ -22,7 +25,7 @@ export async function listCategoriesWithTaskCount(context) {
 
 /** Returns the hex color that a category added to categories gets by default. */
 export function getDefaultColor(categories) {
-  return findLeastUsedColor(categories, ACCENTS.map(getAccentHex));
+  return findLeastUsedColor(categories, CATEGORY_ACCENTS.map(getAccentHex));
 }
 
 export function createCategory(context, fields) {

@@ -11,7 +11,7 @@ import { deleteNoteById, saveNote, setNotePinned } from "@/services/notes.servic
 export function NoteActionsSheet({ note, onClose }) {
   const { t } = useLocale();
   const pinAction = useAction(setNotePinned);
-  const deleteAction = useUndoableDelete(deleteNoteById, saveNote, t("notes.deleted"));
+  const deleteAction = useUndoableDelete(deleteNoteById, saveNote, t("notes.deleted"), { isExclusive: true });
 
   async function handleTogglePin() {
     const { isSuccess } = await pinAction.run(note.id, !note.pinned);

@@ -50,12 +50,17 @@ export function NoteEditor({ loadedNote, isNew }) {
       </StackHeader>
       {/* Outside the scrolling body, so that a failed save is visible anywhere in a long note. */}
       <View style={styles.status}>
-        <NoteStatus note={note} hasSaveFailed={draft.hasSaveFailed} onRetry={draft.saveDraft} />
+        <NoteStatus
+          savedNote={draft.savedNote}
+          bodyLength={note.body.length}
+          hasSaveFailed={draft.hasSaveFailed}
+          onRetry={draft.saveDraft}
+        />
         {!draft.hasSaveFailed && <InlineError message={draft.deleteErrorMessage} />}
       </View>
       <ScrollBody keyboardDismissMode="interactive" contentContainerStyle={styles.content}>
         <TextInput
-          variant="title"
+          variant="figure"
           label={t("notes.editor.title")}
           placeholder={t("notes.editor.title")}
           value={note.title}

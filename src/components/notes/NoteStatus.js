@@ -13,7 +13,7 @@ import { formatUpdatedAt } from "./noteAppearance";
 const COUNTER_THRESHOLD = 0.95 * MAX_LENGTH.noteBody;
 
 /** The autosave state of the editor, and the character count near the limit. */
-export function NoteStatus({ note, hasSaveFailed, onRetry }) {
+export function NoteStatus({ savedNote, bodyLength, hasSaveFailed, onRetry }) {
   const locale = useLocale();
   const { t, formatNumber } = locale;
   const nowMs = useCurrentTime();
@@ -31,13 +31,13 @@ export function NoteStatus({ note, hasSaveFailed, onRetry }) {
     <View style={styles.row}>
       <Icon name="checkmark-done" size={16} />
       <Text variant="detail" color="textSecondary" style={styles.message}>
-        {isBlankNote(note)
+        {isBlankNote(savedNote)
           ? t("notes.editor.autosaves")
-          : t("notes.editor.saved", { time: formatUpdatedAt(locale, note.updatedAt, nowMs) })}
+          : t("notes.editor.saved", { time: formatUpdatedAt(locale, savedNote.updatedAt, nowMs) })}
       </Text>
-      {note.body.length >= COUNTER_THRESHOLD && (
+      {bodyLength >= COUNTER_THRESHOLD && (
         <Text variant="detail" weight="semibold" isTabular>
-          {`${formatNumber(note.body.length)} / ${formatNumber(MAX_LENGTH.noteBody)}`}
+          {`${formatNumber(bodyLength)} / ${formatNumber(MAX_LENGTH.noteBody)}`}
         </Text>
       )}
     </View>

@@ -1,9 +1,10 @@
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { TaskPickerSheet } from "@/components/tasks/TaskPickerSheet";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
+import { closeScreen } from "@/hooks/navigation";
 import { useLocale } from "@/hooks/useLocale";
 import { useServiceQuery } from "@/hooks/useServiceQuery";
 import { getTaskSummary } from "@/services/tasks.service";
@@ -14,8 +15,16 @@ const TOPICS = ["tasks"];
 /** Shows, changes and opens the task that a note is linked to. */
 export function NoteTaskLink({ taskId, onChange }) {
   const { t } = useLocale();
+  const navigation = useNavigation();
   const { data: task } = useServiceQuery(getTaskSummary, { taskId }, TOPICS);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function handleOpenTask() {
+    // A note opened from its task returns to that editor, which may hold unsaved changes.
+    const previousRoute = navigation.getState().routes.at(-2);
+    if (previousRoute?.params?.id === task.id) closeScreen();
+    else router.navigate({ pathname: "/task/[id]", params: { id: task.id } });
+  }
 
   return (
     <View style={styles.row}>
@@ -33,7 +42,7 @@ export function NoteTaskLink({ taskId, onChange }) {
           size="small"
           label={t("notes.editor.openTask")}
           style={styles.openButton}
-          onPress={() => router.navigate({ pathname: "/task/[id]", params: { id: task.id } })}
+          onPress={handleOpenTask}
         />
       )}
       {isPickerOpen && <TaskPickerSheet taskId={taskId} onSelect={onChange} onClose={() => setIsPickerOpen(false)} />}

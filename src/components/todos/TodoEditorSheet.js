@@ -2,8 +2,6 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
-import { RowGroup } from "@/components/ui/Card";
-import { ListRow } from "@/components/ui/ListRow";
 import { TextField } from "@/components/ui/TextField";
 import { MAX_LENGTH } from "@/domain/limits";
 import { useAction } from "@/hooks/useAction";
@@ -19,7 +17,7 @@ export function TodoEditorSheet({ todo, onClose }) {
   const [text, setText] = useState(todo.text);
   const saveAction = useAction(updateTodo, { isExclusive: true });
   const convertAction = useAction(convertTodoToTask, { isExclusive: true });
-  const deleteAction = useUndoableDelete(deleteTodo, restoreTodos, t("notes.todos.deleted"));
+  const deleteAction = useUndoableDelete(deleteTodo, restoreTodos, t("notes.todos.deleted"), { isExclusive: true });
 
   function handleChangeText(nextText) {
     setText(nextText.replace(/\n/g, " "));
@@ -60,11 +58,15 @@ export function TodoEditorSheet({ todo, onClose }) {
         onChangeText={handleChangeText}
         onSubmitEditing={handleSave}
       />
-      <RowGroup>
-        <ListRow tone="accent" icon="checkbox-outline" label={t("notes.todos.convert")} onPress={handleConvert} />
-        <ListRow tone="error" icon="trash-outline" label={t("notes.todos.delete")} onPress={handleDelete} />
-      </RowGroup>
       <Button label={t("common.save")} onPress={handleSave} />
+      <Button variant="tinted" icon="checkbox-outline" label={t("notes.todos.convert")} onPress={handleConvert} />
+      <Button
+        variant="plain"
+        tone="error"
+        icon="trash-outline"
+        label={t("notes.todos.delete")}
+        onPress={handleDelete}
+      />
     </BottomSheet>
   );
 }

@@ -10,7 +10,8 @@ import { SCREEN_MARGIN } from "@/theme/metrics";
 /** The progress line and "Clear done". Renders nothing without todos. */
 export function TodoListHeader({ openCount, doneCount }) {
   const { t } = useLocale();
-  const clearAction = useUndoableDelete(clearDoneTodos, restoreTodos, t("notes.todos.cleared", { count: doneCount }));
+  const clearedMessage = t("notes.todos.cleared", { count: doneCount });
+  const clearAction = useUndoableDelete(clearDoneTodos, restoreTodos, clearedMessage, { isExclusive: true });
   const totalCount = openCount + doneCount;
 
   if (totalCount === 0) return null;

@@ -15,6 +15,10 @@ export function AddField({ serviceFunction, label, submitLabel, value, setValue,
     addAction.clearError();
   }
 
+  function handleBlur() {
+    if (value === "") addAction.clearError();
+  }
+
   async function handleSubmit() {
     // Clearing before the write keeps the keystrokes that arrive during it, and a second Enter adds no duplicate.
     setValue("");
@@ -35,6 +39,7 @@ export function AddField({ serviceFunction, label, submitLabel, value, setValue,
       submitBehavior="submit"
       blurOnSubmit={false}
       onChangeText={handleChangeText}
+      onBlur={handleBlur}
       onSubmitEditing={handleSubmit}
       {...fieldProps}
     >
