@@ -28,7 +28,7 @@ export default function CalendarImportScreen() {
     if (result.isSuccess) setPreview(result.value);
   }
 
-  if (preview) return <CalendarPreview preview={preview} onChooseFile={handleChooseFile} />;
+  if (preview) return <CalendarPreview key={preview.id} preview={preview} onChooseFile={handleChooseFile} />;
 
   const footer = (
     <>

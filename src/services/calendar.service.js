@@ -17,7 +17,7 @@ export function pickCalendarFile(context) {
 }
 
 /**
- * Reads a picked file and resolves to { fileName, items, warnings }, as defined by buildImportItems and parseCalendar.
+ * Reads a picked file and resolves to { id, fileName, items, warnings }; see buildImportItems and parseCalendar.
  * It writes nothing. An event with no title gets defaultTitle.
  */
 export async function previewCalendar(context, file, defaultTitle) {
@@ -32,7 +32,8 @@ export async function previewCalendar(context, file, defaultTitle) {
   const text = await file.readText().catch(throwUnreadableFile);
   const { events, warnings } = await parseCalendar(text, nowMs);
   const titledEvents = events.map((event) => ({ ...event, title: event.title || defaultTitle }));
-  return { fileName: file.name, items: await loadImportItems(context.db, titledEvents, nowMs), warnings };
+  const items = await loadImportItems(context.db, titledEvents, nowMs);
+  return { id: context.platform.createId(), fileName: file.name, items, warnings };
 }
 
 /**

@@ -3,7 +3,10 @@ import { test } from "../helpers/browserTest";
 
 test("study plan", async ({ page, t, openApp, captureScreen }) => {
   const getButton = (name) => page.getByRole("button", { name });
-  await openApp("/plan", { hasSampleData: true });
+  await openApp("/", { hasSampleData: true });
+  await captureScreen("plan-goal-card");
+
+  await getButton(t("common.todayProgress", { minutes: 50, goal: 120 })).click();
   await captureScreen("plan-shortfall");
 
   await getButton(t("plan.shortfall.adopt", { suggestedGoalMin: 135 })).click();
@@ -24,7 +27,7 @@ test("study plan", async ({ page, t, openApp, captureScreen }) => {
   await captureScreen("plan-estimated");
 
   await page.mouse.wheel(0, -9000);
-  await captureScreen("plan-no-goal-fits");
+  await captureScreen("plan-many-shortfalls");
 });
 
 test("calendar import", async ({ page, t, openApp, captureScreen }) => {
@@ -56,6 +59,7 @@ test("calendar import", async ({ page, t, openApp, captureScreen }) => {
 
   await page.getByRole("checkbox", { name: "Series quiz" }).click();
   await getButton(t("calendar.submit.add", { count: 4 })).click();
+  await page.getByText(t("calendar.result.add", { count: 4 })).waitFor();
   await captureScreen("calendar-imported");
 
   await openApp("/plan");

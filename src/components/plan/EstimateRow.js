@@ -2,7 +2,6 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { CategoryTag } from "@/components/tasks/CategoryTag";
 import { Chip } from "@/components/ui/Chip";
-import { getEstimateForRemaining } from "@/domain/studyPlan";
 import { toWholeMinutes } from "@/domain/time";
 import { useLocale } from "@/hooks/useLocale";
 import { DueDetail } from "./DueDetail";
@@ -10,7 +9,7 @@ import { PlanRowFrame } from "./PlanRowFrame";
 
 const REMAINING_MIN_OPTIONS = [30, 60, 120, 240];
 
-/** Asks how much work is left on a task. onEstimate receives the task's id and its new estimateMin. */
+/** Asks how much work is left on a task. onEstimate receives the task and the chosen minutes. */
 export const EstimateRow = memo(function EstimateRow({ task, isFirst, isLast, nowMs, onEstimate }) {
   const { t, formatDuration } = useLocale();
   const loggedMin = toWholeMinutes(task.loggedSec);
@@ -25,7 +24,7 @@ export const EstimateRow = memo(function EstimateRow({ task, isFirst, isLast, no
           label={formatDuration(remainingMin)}
           aria-label={t("plan.estimates.option", { duration: formatDuration(remainingMin), title: task.title })}
           style={styles.option}
-          onPress={() => onEstimate(task.id, getEstimateForRemaining(task, remainingMin))}
+          onPress={() => onEstimate(task, remainingMin)}
         />
       ))}
     </View>

@@ -7,11 +7,10 @@ import { RowGroup } from "@/components/ui/Card";
 import { InlineError } from "@/components/ui/InlineError";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useAction } from "@/hooks/useAction";
 import { useLocale } from "@/hooks/useLocale";
+import { useQuickEstimate } from "@/hooks/useQuickEstimate";
 import { useStartFocus } from "@/hooks/useStartFocus";
-import { setTaskEstimate } from "@/services/tasks.service";
-import { CARD_GAP, SCREEN_MARGIN } from "@/theme/metrics";
+import { CARD_GAP, FAB_CLEARANCE, SCREEN_MARGIN } from "@/theme/metrics";
 import { DayHeader, TodayHeader } from "./DayHeaders";
 import { EstimateRow } from "./EstimateRow";
 import { buildPlanRows, ESTIMATES_KEY, getDayKey } from "./planRows";
@@ -24,7 +23,7 @@ export function PlanList({ plan, budget, nowMs }) {
   const listRef = useRef(null);
   const isMotionReduced = useReducedMotion();
   const focus = useStartFocus();
-  const estimate = useAction(setTaskEstimate);
+  const estimate = useQuickEstimate();
   const [areShortfallsExpanded, setAreShortfallsExpanded] = useState(false);
   const rows = useMemo(() => buildPlanRows(plan, { areShortfallsExpanded }), [plan, areShortfallsExpanded]);
   const isGoalReached = budget.studiedMin >= budget.dailyGoalMin;
@@ -76,7 +75,7 @@ export function PlanList({ plan, budget, nowMs }) {
       />
     ),
     estimatesHeader: () => <SectionHeader title={t("plan.estimates.title")} detail={t("plan.estimates.detail")} />,
-    estimate: (row) => <EstimateRow {...row.props} nowMs={nowMs} onEstimate={estimate.run} />,
+    estimate: (row) => <EstimateRow {...row.props} nowMs={nowMs} onEstimate={estimate.setRemainingMinutes} />,
   };
 
   return (
@@ -95,7 +94,8 @@ export function PlanList({ plan, budget, nowMs }) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 24 },
+  // A snackbar floats where other screens have their action button.
+  list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: FAB_CLEARANCE },
   error: { marginHorizontal: SCREEN_MARGIN },
   expandButton: { marginTop: 4 },
   estimatesLink: { marginTop: CARD_GAP },

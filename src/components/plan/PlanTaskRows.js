@@ -10,7 +10,7 @@ import { CARD_GAP } from "@/theme/metrics";
 import { DueDetail } from "./DueDetail";
 import { PlanRowFrame } from "./PlanRowFrame";
 
-export const TodayTaskRow = memo(function TodayTaskRow({ task, minutes, isFirst, isLast, nowMs, onFocus }) {
+export const TodayTaskRow = memo(function TodayTaskRow({ task, minutes, shortMin, isFirst, isLast, nowMs, onFocus }) {
   const { t, formatMinutes } = useLocale();
   const focusButton = (
     <IconButton
@@ -26,6 +26,7 @@ export const TodayTaskRow = memo(function TodayTaskRow({ task, minutes, isFirst,
     <PlanRowFrame task={task} isFirst={isFirst} isLast={isLast} action={focusButton}>
       <CategoryTag categoryId={task.categoryId} />
       <DueDetail prefix={minutes > 0 ? formatMinutes(minutes) : null} dueAt={task.dueAt} nowMs={nowMs} />
+      <ShortfallTag shortMin={shortMin} />
     </PlanRowFrame>
   );
 });
@@ -53,8 +54,6 @@ export const ShortfallRow = memo(function ShortfallRow({ task, shortMin, isFirst
 });
 
 function Deadline({ label, shortMin }) {
-  const { t, formatMinutes } = useLocale();
-
   return (
     <>
       <View style={styles.deadline}>
@@ -63,9 +62,15 @@ function Deadline({ label, shortMin }) {
           {label}
         </Text>
       </View>
-      {shortMin ? <Tag tone="amber" label={t("plan.shortfall.tag", { duration: formatMinutes(shortMin) })} /> : null}
+      <ShortfallTag shortMin={shortMin} />
     </>
   );
+}
+
+function ShortfallTag({ shortMin }) {
+  const { t, formatMinutes } = useLocale();
+
+  return shortMin ? <Tag tone="amber" label={t("plan.shortfall.tag", { duration: formatMinutes(shortMin) })} /> : null;
 }
 
 const styles = StyleSheet.create({

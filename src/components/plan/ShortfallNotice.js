@@ -5,25 +5,20 @@ import { InlineError } from "@/components/ui/InlineError";
 import { Notice } from "@/components/ui/Notice";
 import { sumMinutes } from "@/domain/studyPlan";
 import { useAction } from "@/hooks/useAction";
-import { useAppStore } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
+import { useUndoSnackbar } from "@/hooks/useUndoSnackbar";
 import { updateSettings } from "@/services/settings.service";
 
 /** Reports the work that does not fit, and offers the smallest daily goal that would fit it. */
 export function ShortfallNotice({ plan: { shortfalls, suggestedGoalMin }, dailyGoalMin, nowMs }) {
   const locale = useLocale();
   const { t, formatMinutes } = locale;
-  const showSnackbar = useAppStore("snackbars", (state) => state.showSnackbar);
+  const showUndoSnackbar = useUndoSnackbar(updateSettings);
   const { run: saveSettings, errorMessage } = useAction(updateSettings, { isExclusive: true });
 
   async function handleAdoptGoal() {
     const { isSuccess } = await saveSettings({ dailyGoalMin: suggestedGoalMin });
-    if (isSuccess) showSnackbar({ message: t("plan.shortfall.adopted", { suggestedGoalMin }), onUndo: handleUndo });
-  }
-
-  async function handleUndo() {
-    const { isSuccess } = await saveSettings({ dailyGoalMin });
-    if (!isSuccess) showSnackbar({ message: t("common.errors.undoFailed"), onUndo: handleUndo });
+    if (isSuccess) showUndoSnackbar({ message: t("plan.shortfall.adopted", { suggestedGoalMin }) }, { dailyGoalMin });
   }
 
   const [{ task }] = shortfalls;

@@ -1,4 +1,5 @@
 import { sumMinutes } from "@/domain/studyPlan";
+import { compareTasks } from "@/domain/tasks";
 
 const COLLAPSED_SHORTFALL_COUNT = 3;
 
@@ -54,7 +55,11 @@ function buildDayRows(day, dayIndex, shortMinByTask) {
     const rows = buildGroupRows("todayTask", key, entries);
     return [{ type: "todayHeader", key, day }, ...(rows.length > 0 ? rows : [{ type: "todayEmpty", key: "empty" }])];
   }
-  return entries.length > 0 ? [{ type: "dayHeader", key, day }, ...buildGroupRows("dayTask", key, entries)] : [];
+  if (entries.length === 0) return [];
+
+  // Today leads with its work, but a later day reads in time order, with a morning deadline first.
+  entries.sort((first, second) => compareTasks(first.task, second.task));
+  return [{ type: "dayHeader", key, day }, ...buildGroupRows("dayTask", key, entries)];
 }
 
 function buildGroupRows(type, groupKey, entries) {
