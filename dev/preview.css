@@ -23,3 +23,12 @@ body {
 textarea {
   field-sizing: content;
 }
+
+/*
+ * A covered screen keeps its layout on a phone. In a browser the router gives it display: none, where FlashList
+ * measures every row as 0 points high and mounts all of them.
+ */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
