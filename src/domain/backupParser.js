@@ -30,7 +30,8 @@ function parseJson(text) {
   try {
     return JSON.parse(text);
   } catch {
-    throw new InvalidBackupError(text.includes(BACKUP_FORMAT) ? "malformedJson" : "notJson");
+    if (!text.includes(BACKUP_FORMAT)) throw new InvalidBackupError("notJson");
+    throw new InvalidBackupError(text.startsWith("{") && !text.endsWith("}") ? "truncated" : "malformedJson");
   }
 }
 
@@ -75,7 +76,8 @@ function parseObject(schema, input, location) {
     throw new InvalidBackupError("missingField", details);
   }
   if (issue.type === "max_length") throw new InvalidBackupError("tooLong", { ...details, limit: issue.requirement });
-  throw new InvalidBackupError("invalidValue", { ...details, value: quoteValue(value) });
+  const reason = issue.type === "number" ? "notNumber" : "invalidValue";
+  throw new InvalidBackupError(reason, { ...details, value: quoteValue(value) });
 }
 
 function quoteValue(value) {

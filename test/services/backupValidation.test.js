@@ -27,7 +27,11 @@ test.each([
 test.each([
   [" \n", "It's empty."],
   ["BEGIN:VCALENDAR", "It's another kind of file. Choose the .json file that Carrel exported."],
-  [MINIMAL_TEXT.slice(0, 45), "It's cut short or damaged. Copy or export it again."],
+  [MINIMAL_TEXT.slice(0, 45), "It's cut short. Copy or export it again."],
+  [
+    '{"format":"study-planner-backup",}',
+    "It's no longer valid JSON, perhaps after an edit. Use the file as Carrel exported it.",
+  ],
   ['{"format":"todo-app"}', "It wasn't exported by Carrel."],
   ["null", "It wasn't exported by Carrel."],
   ["[]", "It wasn't exported by Carrel."],
@@ -38,6 +42,7 @@ test.each([
 test.each([
   ["It comes from a newer version of Carrel. Update the app, then try again.", { version: 99 }],
   ["“version” can't be 0.", { version: 0 }],
+  ["“version” must be a number, not “1”.", { version: "1" }],
   ["“exportedAt” is missing.", { exportedAt: undefined }],
   ["Its “laps” section is missing.", { laps: undefined }],
   ["Its “settings” section is missing.", { settings: null }],
