@@ -5,7 +5,7 @@ import { buildSuccessor, needsSuccessor } from "@/domain/repeats";
 import { applyTaskChanges } from "@/domain/tasks";
 import { toTimestamp } from "@/domain/time";
 import { commitChange } from "./changes.service";
-import { DELETE_TOPICS, saveTask } from "./tasks.service";
+import { DELETE_TOPICS, updateTask } from "./tasks.service";
 
 const OPEN_FIELDS = { status: "open", completedAt: null };
 
@@ -29,7 +29,7 @@ export function completeTask(context, taskId) {
 
 /** The next occurrence of a repeating task stays, because the student may have worked on it since. */
 export function reopenTask(context, taskId) {
-  return saveTask(context, { id: taskId, ...OPEN_FIELDS });
+  return updateTask(context, taskId, OPEN_FIELDS);
 }
 
 /** Reverses completeTask. successor is the value that it returned. */

@@ -11,7 +11,7 @@ import {
 import { applyTaskChanges, buildNewTask, compareTasks, listChangedSubtasks } from "@/domain/tasks";
 import { toTimestamp } from "@/domain/time";
 import { findOrCreateCategories } from "./categories.service";
-import { commitChange } from "./changes.service";
+import { commitChange, publishChange } from "./changes.service";
 
 /** Deleting a task also unlinks the rows of these topics. */
 export const DELETE_TOPICS = ["tasks", "sessions", "alarms", "notes", "timer"];
@@ -48,23 +48,35 @@ export async function getTaskDetail({ db }, { taskId }) {
 /**
  * Updates the task with this id, or creates it, so saving one draft twice stores one task. subtasks, if given, is the
  * whole list as [{ id, title, done }]. categoryName, if given, replaces categoryId and may name a new category.
+ *
+ * It resolves on commit, so that the editor closes while the stores reload and the notifications sync.
  */
-export function saveTask(context, { id, subtasks, categoryName, ...fields }) {
-  return commitChange(context, categoryName ? ["tasks", "categories"] : ["tasks"], async (tx) => {
+export async function saveTask(context, { id, subtasks, categoryName, ...fields }) {
+  await context.db.runTransaction(async (tx) => {
     const nowMs = Date.now();
     const storedTask = await selectRow(tx, tasksTable, id);
+    const storedSubtasks = storedTask ? await selectSubtasks(tx, id) : [];
     const task = storedTask ? applyTaskChanges(storedTask, fields, nowMs) : buildNewTask({ ...fields, id, nowMs });
     const categoryId = categoryName
       ? (await findOrCreateCategories(context, tx, [categoryName])).get(categoryName)
       : await resolveCategoryId(tx, task.categoryId);
 
     await upsertRows(tx, tasksTable, [{ ...task, categoryId }]);
-    if (subtasks) await replaceSubtasks(tx, { taskId: id, drafts: subtasks, nowMs });
+    if (subtasks) await replaceSubtasks(tx, { taskId: id, drafts: subtasks, storedSubtasks, nowMs });
+  });
+  publishChange(context, categoryName ? ["tasks", "categories"] : ["tasks"]);
+}
+
+/** Does nothing for a task that has been deleted. */
+export function updateTask(context, taskId, changes) {
+  return commitChange(context, ["tasks"], async (tx) => {
+    const task = await selectRow(tx, tasksTable, taskId);
+    if (task) await upsertRows(tx, tasksTable, [applyTaskChanges(task, changes, Date.now())]);
   });
 }
 
 export function setTaskEstimate(context, taskId, estimateMin) {
-  return saveTask(context, { id: taskId, estimateMin });
+  return updateTask(context, taskId, { estimateMin });
 }
 
 export function setSubtaskDone(context, id, done) {
@@ -101,8 +113,7 @@ async function resolveCategoryId(tx, categoryId) {
   return categoryId !== null && (await selectRow(tx, categoriesTable, categoryId)) ? categoryId : null;
 }
 
-async function replaceSubtasks(tx, { taskId, drafts, nowMs }) {
-  const storedSubtasks = await selectSubtasks(tx, taskId);
+async function replaceSubtasks(tx, { taskId, drafts, storedSubtasks, nowMs }) {
   const removedIds = storedSubtasks.map(({ id }) => id).filter((id) => !drafts.some((draft) => draft.id === id));
   await deleteSubtasks(tx, removedIds);
   await upsertRows(tx, subtasksTable, listChangedSubtasks({ taskId, drafts, storedSubtasks, nowMs }));

@@ -17,6 +17,8 @@ async function createReminderContext(fields) {
 }
 
 async function listPendingTimes({ platform }) {
+  // saveTask resolves before its notification sync has run.
+  await jest.advanceTimersByTimeAsync(0);
   const requests = await platform.scheduler.listScheduled();
   return requests.map(({ trigger }) => new Date(trigger.atMs));
 }
