@@ -19,13 +19,15 @@ import { CARD_GAP, SCREEN_MARGIN } from "@/theme/metrics";
 const TOPICS = ["sessions", "tasks", "categories", "clock"];
 
 export default function StatsScreen() {
-  const { t, formatDateRange } = useLocale();
+  const { t, formatDate, formatDateRange } = useLocale();
   const { weekStart, dailyGoalMin } = useSettings();
   const [period, setPeriod] = useState("week");
   const query = useServiceQuery(getStats, { period, weekStart, dailyGoalMin }, TOPICS);
 
-  function formatSubtitle({ range, today }) {
-    return formatDateRange(parseLocalDate(range.firstDate), parseLocalDate(range.lastDate), parseLocalDate(today));
+  function formatSubtitle(stats) {
+    const firstDay = parseLocalDate(stats.range.firstDate);
+    if (stats.period === "all") return t("stats.since", { date: formatDate(firstDay, "dayMonthYear") });
+    return formatDateRange(firstDay, parseLocalDate(stats.range.lastDate), parseLocalDate(stats.today));
   }
 
   function renderStats(stats) {

@@ -2,7 +2,7 @@ import { MIN_ACTIVE_DAY_SEC } from "@/domain/stats";
 
 export async function selectStudySeconds(db, firstDate, lastDate) {
   const { totalSec } = await db.getFirst(
-    "SELECT coalesce(sum(duration_sec), 0) AS totalSec FROM sessions WHERE local_date BETWEEN ? AND ?",
+    "SELECT coalesce(sum(total_sec), 0) AS totalSec FROM daily_totals WHERE local_date BETWEEN ? AND ?",
     [firstDate, lastDate],
   );
   return totalSec;
@@ -30,8 +30,8 @@ export async function countCompletedTasks(db, { startAt, endAt }) {
 
 export function selectRangeTotals(db, { firstDate, lastDate }) {
   return db.getFirst(
-    `SELECT coalesce(sum(day_sec), 0) AS totalSec, count(*) FILTER (WHERE day_sec >= ?) AS activeDayCount
-     FROM (SELECT sum(duration_sec) AS day_sec FROM sessions WHERE local_date BETWEEN ? AND ? GROUP BY local_date)`,
+    `SELECT coalesce(sum(total_sec), 0) AS totalSec, count(*) FILTER (WHERE total_sec >= ?) AS activeDayCount
+     FROM daily_totals WHERE local_date BETWEEN ? AND ?`,
     [MIN_ACTIVE_DAY_SEC, firstDate, lastDate],
   );
 }
@@ -40,7 +40,7 @@ export function selectRangeTotals(db, { firstDate, lastDate }) {
 export async function selectBucketTotals(db, buckets) {
   const rows = await db.getAll(
     `SELECT (
-       SELECT coalesce(sum(duration_sec), 0) FROM sessions
+       SELECT coalesce(sum(total_sec), 0) FROM daily_totals
        WHERE local_date BETWEEN bucket.value ->> 'firstDate' AND bucket.value ->> 'lastDate'
      ) AS totalSec
      FROM json_each(?) AS bucket ORDER BY bucket.key`,
@@ -49,11 +49,10 @@ export async function selectBucketTotals(db, buckets) {
   return buckets.map((bucket, index) => ({ ...bucket, totalSec: rows[index].totalSec }));
 }
 
-/** Returns { localDate, totalSec } for each day that has a session. */
+/** Returns { localDate, totalSec } for each day that has study time. */
 export function selectDailyTotals(db, { firstDate, lastDate }) {
   return db.getAll(
-    `SELECT local_date AS localDate, sum(duration_sec) AS totalSec FROM sessions
-     WHERE local_date BETWEEN ? AND ? GROUP BY local_date`,
+    "SELECT local_date AS localDate, total_sec AS totalSec FROM daily_totals WHERE local_date BETWEEN ? AND ?",
     [firstDate, lastDate],
   );
 }
@@ -79,7 +78,7 @@ export function selectStreaks(db, today) {
   return db.getFirst(
     `WITH active_days AS (
        SELECT local_date, julianday(local_date) - row_number() OVER (ORDER BY local_date) AS streak_id
-       FROM sessions GROUP BY local_date HAVING sum(duration_sec) >= ?1
+       FROM daily_totals WHERE total_sec >= ?1
      ), streaks AS (
        SELECT min(local_date) AS first_date, max(local_date) AS last_date, count(*) AS day_count
        FROM active_days GROUP BY streak_id

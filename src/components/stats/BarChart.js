@@ -19,6 +19,7 @@ export function BarChart({ bars, goalSec, selectedIndex, onSelect }) {
   const styles = useStyles(createStyles);
   const [width, setWidth] = useState(0);
   const maxSec = Math.max(goalSec, ...bars.map((bar) => bar.averageSec));
+  const hasValueLabels = bars.length <= MAX_LABELED_BAR_COUNT;
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
@@ -35,7 +36,14 @@ export function BarChart({ bars, goalSec, selectedIndex, onSelect }) {
           style={styles.plot}
         >
           {width > 0 && (
-            <BarPlot bars={bars} goalSec={goalSec} maxSec={maxSec} selectedIndex={selectedIndex} width={width} />
+            <BarPlot
+              bars={bars}
+              goalSec={goalSec}
+              maxSec={maxSec}
+              selectedIndex={selectedIndex}
+              hasMarker={selectedIndex !== null && !hasValueLabels}
+              width={width}
+            />
           )}
           {bars.map(({ key, label, averageSec }, index) => (
             <Touchable
@@ -45,7 +53,7 @@ export function BarChart({ bars, goalSec, selectedIndex, onSelect }) {
               style={[styles.column, { paddingBottom: getBarHeight(averageSec, maxSec) }]}
               onPress={() => onSelect(index === selectedIndex ? null : index)}
             >
-              {bars.length <= MAX_LABELED_BAR_COUNT && toWholeMinutes(averageSec) > 0 && (
+              {hasValueLabels && toWholeMinutes(averageSec) > 0 && (
                 <Text variant="tag" color="textSecondary" isTabular maxFontSizeMultiplier={1.1} style={styles.minutes}>
                   {toWholeMinutes(averageSec)}
                 </Text>

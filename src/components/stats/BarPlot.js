@@ -15,8 +15,8 @@ export function getBarHeight(valueSec, maxSec) {
   return Math.max(MIN_BAR_HEIGHT, (valueSec / maxSec) * MAX_BAR_HEIGHT);
 }
 
-/** Draws the goal line, a marker above the selected bar, and one path for all the bars of each fill. */
-export function BarPlot({ bars, goalSec, maxSec, selectedIndex, width }) {
+/** Draws the goal line and one path for all the bars of each fill. hasMarker adds a line above the selected bar. */
+export function BarPlot({ bars, goalSec, maxSec, selectedIndex, hasMarker, width }) {
   const { colors } = useTheme();
   const columnWidth = width / bars.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_RATIO);
@@ -41,7 +41,7 @@ export function BarPlot({ bars, goalSec, maxSec, selectedIndex, width }) {
       <Path d={paths.belowGoal} fill={colors.primary} fillOpacity={0.5} />
       <Path d={paths.atGoal} fill={colors.primary} />
       <Path d={paths.selected} fill={colors.text} />
-      {selectedIndex !== null && <Path d={`M${getCenterX(selectedIndex)} 0V${PLOT_HEIGHT}`} stroke={colors.text} />}
+      {hasMarker && <Path d={`M${getCenterX(selectedIndex)} 0V${PLOT_HEIGHT}`} stroke={colors.text} />}
     </Svg>
   );
 }

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingRight: 12,
   },
-  top: { flexDirection: "row" },
+  top: { flexDirection: "row", gap: 2 },
   value: { lineHeight: 34 },
   figure: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 4 },
 });

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { CARD_GAP, SCREEN_MARGIN } from "@/theme/metrics";
 import { CategoryCard } from "./CategoryCard";
@@ -20,8 +20,10 @@ export const StatsCards = memo(function StatsCards({ stats }) {
           <StudyTimeCard key={`${stats.period}:${stats.range.firstDate}`} stats={stats} />
           <CategoryCard categoryTotals={stats.categoryTotals} totalSec={stats.totalSec} />
           <ThisWeekCard totalSec={stats.thisWeekSec} />
-          <HeatmapCard cells={stats.heatmapCells} />
-          <RecentSessions sessions={stats.recentSessions} today={stats.today} />
+          <DeferredMount>
+            <HeatmapCard cells={stats.heatmapCells} />
+            <RecentSessions sessions={stats.recentSessions} today={stats.today} />
+          </DeferredMount>
         </>
       ) : (
         <StatsEmptyView isCompact />
@@ -29,5 +31,11 @@ export const StatsCards = memo(function StatsCards({ stats }) {
     </ScrollView>
   );
 });
+
+/** Mounts children in a background render, so that cards outside the viewport do not delay the first frame. */
+function DeferredMount({ children }) {
+  const isReady = useDeferredValue(true, false);
+  return isReady ? children : null;
+}
 
 const styles = StyleSheet.create({ content: { gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 24 } });

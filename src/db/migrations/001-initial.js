@@ -1,3 +1,11 @@
+const ADD_NEW_DURATION = `
+  INSERT INTO daily_totals (local_date, total_sec) VALUES (new.local_date, new.duration_sec)
+  ON CONFLICT (local_date) DO UPDATE SET total_sec = total_sec + new.duration_sec;`;
+
+const SUBTRACT_OLD_DURATION = `
+  UPDATE daily_totals SET total_sec = total_sec - old.duration_sec WHERE local_date = old.local_date;
+  DELETE FROM daily_totals WHERE local_date = old.local_date AND total_sec = 0;`;
+
 // Timestamps are ISO 8601 text in UTC. Every foreign key has an index, so a delete never scans a child table.
 export const initialMigration = `
 CREATE TABLE categories (
@@ -54,8 +62,19 @@ CREATE TABLE sessions (
   updated_at TEXT NOT NULL
 ) STRICT;
 CREATE INDEX sessions_by_task ON sessions (task_id, duration_sec);
-CREATE INDEX sessions_by_date ON sessions (local_date, duration_sec);
-CREATE INDEX sessions_by_start ON sessions (local_date, started_at);
+CREATE INDEX sessions_by_date ON sessions (local_date, started_at);
+
+-- Written only by the triggers below. Streaks span the whole history, and read one row a day here.
+CREATE TABLE daily_totals (
+  local_date TEXT PRIMARY KEY,
+  total_sec INTEGER NOT NULL
+) STRICT, WITHOUT ROWID;
+CREATE TRIGGER sessions_after_insert AFTER INSERT ON sessions
+  BEGIN ${ADD_NEW_DURATION} END;
+CREATE TRIGGER sessions_after_update AFTER UPDATE OF local_date, duration_sec ON sessions
+  BEGIN ${SUBTRACT_OLD_DURATION} ${ADD_NEW_DURATION} END;
+CREATE TRIGGER sessions_after_delete AFTER DELETE ON sessions
+  BEGIN ${SUBTRACT_OLD_DURATION} END;
 
 CREATE TABLE laps (
   id TEXT PRIMARY KEY,
