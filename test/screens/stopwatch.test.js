@@ -1,7 +1,12 @@
 import { screen } from "expo-router/testing-library";
+import { Dimensions } from "react-native";
 import { buildTask } from "../helpers/builders";
 import { advanceTime, pressButton, pressControl, renderApp } from "../helpers/renderApp";
 import { shiftClock } from "../helpers/timer";
+
+const DEFAULT_WINDOW = Dimensions.get("window");
+
+beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
 
 async function renderRunningStopwatch(data) {
   const app = await renderApp({ url: "/timer", data });
@@ -43,6 +48,19 @@ test("the time and laps are on screen again after a kill", async () => {
 
   expect(screen.getByRole("timer")).toHaveTextContent("1:00:10.00");
   expect(screen.getByRole("listitem", { name: "Lap 1, split 00:10.00, total 00:10.00" })).toBeOnTheScreen();
+});
+
+test("at 320 dp and font scale 2, a lap row drops its tag and caps its text to keep the columns apart", async () => {
+  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 2 } });
+  await renderRunningStopwatch();
+
+  for (const splitSec of [3600, 4000]) {
+    shiftClock(splitSec);
+    await pressButton("Lap");
+  }
+
+  expect(screen.queryByText("Slowest")).toBeNull();
+  expect(screen.getByText("2:06:40.00")).toHaveProp("maxFontSizeMultiplier", 1.15);
 });
 
 test.each([

@@ -37,7 +37,7 @@ export function Dial({ progress, tone, isDimmed, children }) {
   };
 
   return (
-    <View testID="dial" style={styles.area} onLayout={handleLayout}>
+    <View style={styles.area} onLayout={handleLayout}>
       <View style={[styles.face, faceStyle]}>
         <ProgressRing size={dialSize} strokeWidth={strokeWidth} progress={progress} color={color}>
           <TickMarks size={dialSize} outerRadius={dialSize / 2 - strokeWidth * 1.45} />
