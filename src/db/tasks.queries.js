@@ -1,17 +1,32 @@
-/** What a list row needs: no description, and totals read from covering indexes. */
-const TASK_SUMMARY_SELECT = `
-  SELECT id, title, priority, status, category_id AS categoryId, due_at AS dueAt, completed_at AS completedAt,
-    estimate_min AS estimateMin, repeat_rule AS repeatRule, created_at AS createdAt,
-    (SELECT count(*) FROM subtasks WHERE task_id = tasks.id) AS subtaskCount,
-    (SELECT count(*) FROM subtasks WHERE task_id = tasks.id AND done = 1) AS doneSubtaskCount,
-    (SELECT coalesce(sum(duration_sec), 0) FROM sessions WHERE task_id = tasks.id) AS loggedSec
-  FROM tasks`;
+/** The SQL expression of each field that a list row needs: no description, and totals read from covering indexes. */
+const SUMMARY_FIELDS = Object.entries({
+  id: "id",
+  title: "title",
+  priority: "priority",
+  status: "status",
+  categoryId: "category_id",
+  dueAt: "due_at",
+  completedAt: "completed_at",
+  estimateMin: "estimate_min",
+  repeatRule: "repeat_rule",
+  createdAt: "created_at",
+  subtaskCount: "(SELECT count(*) FROM subtasks WHERE task_id = tasks.id)",
+  doneSubtaskCount: "(SELECT count(*) FROM subtasks WHERE task_id = tasks.id AND done = 1)",
+  loggedSec: "(SELECT coalesce(sum(duration_sec), 0) FROM sessions WHERE task_id = tasks.id)",
+});
+
+const TASK_SUMMARY_SELECT = `SELECT ${SUMMARY_FIELDS.map(([field, sql]) => `${sql} AS ${field}`)} FROM tasks`;
+const TASK_SUMMARY_JSON = `json_object(${SUMMARY_FIELDS.map(([field, sql]) => `'${field}', ${sql}`)})`;
 
 const OPEN_TASK_ORDER = `due_at NULLS LAST,
   CASE priority WHEN 'urgent' THEN 0 WHEN 'high' THEN 1 WHEN 'medium' THEN 2 ELSE 3 END, created_at`;
 
-export function selectOpenTaskSummaries(db) {
-  return db.getAll(`${TASK_SUMMARY_SELECT} WHERE status = 'open'`);
+/** This runs after every task write, so its hundreds of rows leave SQLite as one JSON value instead of cell by cell. */
+export async function selectOpenTaskSummaries(db) {
+  const { json } = await db.getFirst(
+    `SELECT json_group_array(${TASK_SUMMARY_JSON}) AS json FROM tasks WHERE status = 'open'`,
+  );
+  return JSON.parse(json);
 }
 
 /**
