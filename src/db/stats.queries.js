@@ -1,3 +1,4 @@
+import { toTimestampRange } from "@/domain/dateRanges";
 import { MIN_ACTIVE_DAY_SEC } from "@/domain/stats";
 
 export async function selectStudySeconds(db, firstDate, lastDate) {
@@ -19,20 +20,14 @@ export function selectActivityBounds(db) {
   );
 }
 
-/** startAt is inclusive and endAt is exclusive. */
-export async function countCompletedTasks(db, { startAt, endAt }) {
-  const { taskCount } = await db.getFirst(
-    "SELECT count(*) AS taskCount FROM tasks WHERE status = 'done' AND completed_at >= ? AND completed_at < ?",
-    [startAt, endAt],
-  );
-  return taskCount;
-}
-
-export function selectRangeTotals(db, { firstDate, lastDate }) {
+export function selectRangeTotals(db, range) {
+  const { startAt, endAt } = toTimestampRange(range);
   return db.getFirst(
-    `SELECT coalesce(sum(total_sec), 0) AS totalSec, count(*) FILTER (WHERE total_sec >= ?) AS activeDayCount
+    `SELECT coalesce(sum(total_sec), 0) AS totalSec, count(*) FILTER (WHERE total_sec >= ?) AS activeDayCount,
+       (SELECT count(*) FROM tasks WHERE status = 'done' AND completed_at >= ? AND completed_at < ?)
+         AS completedTaskCount
      FROM daily_totals WHERE local_date BETWEEN ? AND ?`,
-    [MIN_ACTIVE_DAY_SEC, firstDate, lastDate],
+    [MIN_ACTIVE_DAY_SEC, startAt, endAt, range.firstDate, range.lastDate],
   );
 }
 

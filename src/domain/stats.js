@@ -56,6 +56,12 @@ function getUnitStartDate(unit, localDate, weekStart) {
   return unit === "week" ? getWeekStartDate(localDate, weekStart) : getMonthStartDate(localDate);
 }
 
+/** Sums the calendar week that contains today. dailyTotals must end today. */
+export function sumWeekSeconds(dailyTotals, today, weekStart) {
+  const firstDate = getWeekStartDate(today, weekStart);
+  return dailyTotals.filter(({ localDate }) => localDate >= firstDate).reduce((sum, { totalSec }) => sum + totalSec, 0);
+}
+
 export function getDailyAverageSeconds({ totalSec, dayCount }) {
   return Math.floor(totalSec / dayCount);
 }

@@ -1,6 +1,5 @@
 import { selectSessionSummaries } from "@/db/sessions.queries";
 import {
-  countCompletedTasks,
   selectActivityBounds,
   selectBucketTotals,
   selectCategoryTotals,
@@ -9,9 +8,9 @@ import {
   selectStreaks,
   selectStudySeconds,
 } from "@/db/stats.queries";
-import { countDays, getWeekStartDate, toTimestampRange } from "@/domain/dateRanges";
+import { countDays } from "@/domain/dateRanges";
 import { buildHeatmapCells, getHeatmapRange } from "@/domain/heatmap";
-import { getPeriodRange, splitIntoBuckets } from "@/domain/stats";
+import { getPeriodRange, splitIntoBuckets, sumWeekSeconds } from "@/domain/stats";
 import { toLocalDate } from "@/domain/time";
 
 const RECENT_SESSION_COUNT = 3;
@@ -28,6 +27,7 @@ export async function getStats({ db }, { period, weekStart, dailyGoalMin }) {
   const range = getPeriodRange(period, today, activityBounds);
   const { unit, buckets } = splitIntoBuckets(range, weekStart);
   const heatmapRange = getHeatmapRange(today, weekStart);
+  const dailyTotals = await selectDailyTotals(db, heatmapRange);
 
   return {
     period,
@@ -38,12 +38,11 @@ export async function getStats({ db }, { period, weekStart, dailyGoalMin }) {
     hasCompletedTasks: activityBounds.firstCompletedAt !== null,
     ...(await selectRangeTotals(db, range)),
     ...(await selectStreaks(db, today)),
-    completedTaskCount: await countCompletedTasks(db, toTimestampRange(range)),
     bucketUnit: unit,
     buckets: await selectBucketTotals(db, buckets),
     categoryTotals: await selectCategoryTotals(db, range),
-    thisWeekSec: await selectStudySeconds(db, getWeekStartDate(today, weekStart), today),
-    heatmapCells: buildHeatmapCells(heatmapRange, await selectDailyTotals(db, heatmapRange), dailyGoalMin),
+    thisWeekSec: sumWeekSeconds(dailyTotals, today, weekStart),
+    heatmapCells: buildHeatmapCells(heatmapRange, dailyTotals, dailyGoalMin),
     recentSessions: await selectSessionSummaries(db, { taskId: null, limit: RECENT_SESSION_COUNT }),
   };
 }

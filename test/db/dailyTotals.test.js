@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { deleteRow, upsertRows } from "@/db/rows.queries";
 import { sessionsTable } from "@/db/tables";
 import { buildSession } from "../helpers/builders";

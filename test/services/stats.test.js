@@ -210,7 +210,7 @@ describe("the All chart", () => {
   });
 });
 
-test.each([1, 1460])("getStats runs 9 statements for a history of %i days", async (dayCount) => {
+test.each([1, 1460])("getStats runs 7 statements for a history of %i days", async (dayCount) => {
   const sessions = Array.from({ length: dayCount }, (_, index) =>
     buildSession({ startedAt: new Date(2027, 0, 14 - index, 8).toISOString() }),
   );
@@ -220,5 +220,5 @@ test.each([1, 1460])("getStats runs 9 statements for a history of %i days", asyn
 
   await getStats(context, { ...DEFAULT_OPTIONS, period: "all" });
 
-  expect(statements.length - previousCount).toBe(9);
+  expect(statements.length - previousCount).toBe(7);
 });
