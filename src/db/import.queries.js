@@ -57,6 +57,7 @@ export function deleteLapsOfSessions(db, sessionIds) {
 /** Sets field where it is null. links is [[id, targetId]]. */
 export function restoreLinks(db, table, field, links) {
   const column = toColumn(field);
+  // The unary plus keeps SQLite off the index of column, which would make it scan links once for each null row.
   return db.run(
     `UPDATE ${table.name} SET ${column} = link.value ->> 1 FROM json_each(?) AS link
      WHERE ${table.name}.id = link.value ->> 0 AND +${column} IS NULL`,

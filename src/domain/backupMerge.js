@@ -1,7 +1,7 @@
 import { BACKUP_COLLECTIONS } from "./backupFormat";
 import { toLocalDate } from "./time";
 
-/** Each returns the fields that the database requires and that a file may omit, contradict or hold from another phone. */
+/** The fields that are computed on import, because a file may omit them or hold stale values. */
 const DERIVE_FIELDS_BY_COLLECTION = {
   tasks: (task) => ({ completedAt: task.status === "done" ? (task.completedAt ?? task.updatedAt) : null }),
   sessions: (session) => ({ localDate: session.localDate ?? toLocalDate(session.startedAt) }),

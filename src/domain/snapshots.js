@@ -24,7 +24,7 @@ export function hasDailySnapshot(snapshots, nowMs) {
   return snapshots.some(({ kind, createdAtMs }) => kind === "daily" && toLocalDate(createdAtMs) === toLocalDate(nowMs));
 }
 
-/** Returns the snapshots of kind beyond its limit. latestName is always kept, because the clock may have been set back. */
+/** Returns the snapshots of kind beyond its limit. latestName is kept even if the clock was set back. */
 export function listExpiredSnapshots(snapshots, kind, latestName) {
   return snapshots
     .filter((snapshot) => snapshot.kind === kind && snapshot.name !== latestName)

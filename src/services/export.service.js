@@ -6,7 +6,7 @@ import { commitChange } from "./changes.service";
 
 const PAGE_SIZE = 2000;
 
-/** Offers a backup through the share sheet. The sheet does not report a cancellation, so closing it counts as an export. */
+/** Opens the share sheet with a backup. The sheet reports no cancellation, so closing it counts as an export. */
 export async function exportBackup(context) {
   const exportedAt = toTimestamp(Date.now());
   const chunks = await context.db.runTransaction((tx) => serializeBackup(tx, exportedAt));

@@ -17,7 +17,7 @@ import { ALL_TOPICS, publishChange } from "./changes.service";
 import { syncNotifications } from "./notifications.service";
 import { pruneSnapshots, writeSnapshot } from "./snapshots.service";
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 2000;
 
 /** Resolves to the validated content of a picked file or a snapshot, or rejects with an InvalidBackupError. */
 export async function readBackup(file, onProgress) {

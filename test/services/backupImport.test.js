@@ -165,10 +165,10 @@ test("replace keeps the laps of an unsaved stopwatch run", async () => {
 
 test("progress covers the snapshot and then each batch", async () => {
   const buildTodos = (length) => Array.from({ length }, () => buildTodo());
-  const context = await createTestContext({ todos: buildTodos(500) });
+  const context = await createTestContext({ todos: buildTodos(1000) });
   const onProgress = jest.fn();
 
-  await importText(context, buildBackupText({ todos: buildTodos(1500) }), "merge", { onProgress });
+  await importText(context, buildBackupText({ todos: buildTodos(3000) }), "merge", { onProgress });
 
   expect(onProgress.mock.calls).toEqual([[0.25], [0.75], [1]]);
 });
@@ -188,8 +188,8 @@ test.each(["replace", "merge"])("failing each write statement of a %s in turn ch
   const localData = { tasks: [buildTask({ id: "essay", title: "Older" })], notes: [buildNote()] };
   const referenceContext = await createTestContext(localData);
   const { statements } = referenceContext.platform.sqlite;
+  const startIndex = statements.length;
   await importText(referenceContext, MINIMAL_TEXT, mode);
-  const startIndex = statements.indexOf("BEGIN", statements.indexOf("COMMIT"));
   const transaction = statements.slice(startIndex, statements.indexOf("COMMIT", startIndex) + 1);
   const writeCount = transaction.filter((sql) => WRITE_PATTERN.test(sql)).length;
   expect(writeCount).toBeGreaterThan(8);

@@ -76,9 +76,9 @@ test("validation reports progress and waits for a timer after each time slice", 
   let nowMs = 0;
   const nowSpy = jest.spyOn(Date, "now").mockImplementation(() => (nowMs += 50));
 
-  const reading = readBackup(file, onProgress);
+  const backupPromise = readBackup(file, onProgress);
   await jest.runAllTimersAsync();
-  await reading;
+  await backupPromise;
   nowSpy.mockRestore();
 
   expect(onProgress.mock.calls).toEqual([[0.5], [1]]);

@@ -1,11 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useStore } from "zustand";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/useLocale";
 import { useStyles } from "@/hooks/useTheme";
-import { ANIMATION_MS } from "@/theme/metrics";
 
 /** progressStore holds a fraction from 0 to 1. */
 export function ImportProgress({ label, progressStore }) {
@@ -13,9 +11,6 @@ export function ImportProgress({ label, progressStore }) {
   const styles = useStyles(createStyles);
   const progress = useStore(progressStore);
   const percent = Math.floor(progress * 100);
-  const fillStyle = useAnimatedStyle(() => ({
-    transform: [{ scaleX: withTiming(progress, { duration: ANIMATION_MS }) }],
-  }));
 
   return (
     <Card
@@ -36,7 +31,7 @@ export function ImportProgress({ label, progressStore }) {
         </Text>
       </View>
       <View style={styles.track}>
-        <Animated.View style={[styles.fill, fillStyle]} />
+        <View style={[styles.fill, { width: `${percent}%` }]} />
       </View>
       <Text variant="detail" color="textSecondary">
         {t("backup.progressHint")}
@@ -51,5 +46,5 @@ const createStyles = (colors) =>
     header: { flexDirection: "row", gap: 12 },
     label: { flex: 1 },
     track: { height: 8, borderRadius: 4, overflow: "hidden", backgroundColor: colors.container },
-    fill: { flex: 1, transformOrigin: "left", backgroundColor: colors.primary },
+    fill: { flex: 1, borderRadius: 4, backgroundColor: colors.primary },
   });
