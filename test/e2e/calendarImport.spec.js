@@ -21,5 +21,5 @@ test("a calendar of nearly 10 MB opens in a virtualized list and its deadline im
 
   await page.getByRole("button", { name: "Add 1 task" }).click();
 
-  await expect(page.getByText("Next: Résumé")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Focus on Résumé" })).toBeVisible();
 });

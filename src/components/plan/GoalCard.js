@@ -40,22 +40,16 @@ export function GoalCard() {
             {progress === 1 && <Icon name="checkmark" size={22} color="primary" />}
           </ProgressRing>
           <View style={styles.labels}>
-            <View style={styles.line}>
-              <Text variant="rowTitle" color="onContainer" isTabular style={styles.shrinkable}>
+            <View style={styles.heading}>
+              <Text variant="rowTitle" color="onContainer" isTabular style={styles.title}>
                 {t("common.todayProgress", { minutes: budget.studiedMin, goal: budget.dailyGoalMin })}
               </Text>
               <Icon name="chevron-forward" size={15} color="onContainer" />
             </View>
-            <View style={styles.line}>
-              <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.shrinkable}>
-                {nextTask ? t("plan.goal.next", { title: nextTask.title }) : t("plan.goal.noTasks")}
-              </Text>
-              {planItem && (
-                <Text variant="detail" color="textSecondary">
-                  {`· ${formatMinutes(planItem.minutes)}`}
-                </Text>
-              )}
-            </View>
+            <Text variant="detail" color="textSecondary" numberOfLines={2}>
+              {nextTask ? t("plan.goal.next", { title: nextTask.title }) : t("plan.goal.noTasks")}
+              {planItem && ` · ${formatMinutes(planItem.minutes)}`}
+            </Text>
           </View>
         </Touchable>
         {nextTask && (
@@ -76,6 +70,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", padding: 0, paddingRight: 14 },
   summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12, padding: 14, paddingRight: 8 },
   labels: { flex: 1 },
-  line: { flexDirection: "row", alignItems: "center", gap: 3 },
-  shrinkable: { flexShrink: 1 },
+  heading: { flexDirection: "row", alignItems: "center", gap: 3 },
+  title: { flexShrink: 1 },
 });
