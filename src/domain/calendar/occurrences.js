@@ -11,7 +11,8 @@ import { DAY_MS, formatWallDate, formatWallDateTime } from "./calendarTime";
 export async function listOccurrences(entries, scope) {
   const { timeZones, yieldWhenDue } = scope;
   const mainEntries = entries.filter((entry) => !entry.recurrenceId);
-  const [firstEntry = entries[0]] = mainEntries;
+  const firstEntry = mainEntries[0] ?? entries[0];
+  // Some timetables write a series as separate events that share a UID.
   const isSeries = entries.some(
     ({ rule, recurrenceId, extraTimes, start }) =>
       rule || recurrenceId || extraTimes.length > 0 || start.wallMs !== firstEntry.start.wallMs,

@@ -200,3 +200,14 @@ test("a slow read lets a pending timer run before it finishes", async () => {
 
   expect(order).toEqual(["timer", "read"]);
 });
+
+test("importing the module does not load ical.js", () => {
+  const loadModule = jest.fn();
+  jest.resetModules();
+  jest.doMock("ical.js", loadModule);
+
+  require("@/domain/calendar/parseCalendar");
+
+  jest.dontMock("ical.js");
+  expect(loadModule).not.toHaveBeenCalled();
+});
