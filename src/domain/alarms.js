@@ -28,9 +28,12 @@ export function resolveSound(sound) {
   return ALARM_SOUNDS.includes(sound) ? sound : DEFAULT_ALARM.sound;
 }
 
-/** Returns a Date that formats as time. Its day has no daylight saving change, which could shift the hour. */
+/**
+ * Returns a Date that formats as time. Its day has no daylight saving change, and it lies in the future so that Hermes
+ * and the native picker both apply the zone's current offset rather than a historical one.
+ */
 export function toClockDate(time) {
-  return new Date(getTimeOnDayMs(new Date(2024, 0, 1), time));
+  return new Date(getTimeOnDayMs(new Date(2037, 0, 1), time));
 }
 
 export function listWeeklyTriggers({ repeatDays, time }) {

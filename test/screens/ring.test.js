@@ -15,6 +15,9 @@ import {
   unmountApp,
 } from "../helpers/renderApp";
 
+// The halo pulses without end, so each simulated minute of ringing would run thousands of animation frames.
+jest.mock("@/components/alarms/RingHalo", () => ({ RingHalo: () => null }));
+
 /** Rings one minute after the tests' start time. */
 const buildDueAlarm = (fields) => buildAlarm({ id: "a", time: "09:42", label: "Exam", ...fields });
 
