@@ -139,3 +139,22 @@ test("a session added from a task's history is the only one listed there", async
 
   expect(screen.getByRole("button", { name: /min$/ })).toHaveAccessibleName("Essay draft, 9:16 AM, 25 min");
 });
+
+test("a session added from the task editor is listed there on return", async () => {
+  await renderWithSession("/task/essay");
+
+  await pressButton("Add session");
+  await pressButton("Save");
+
+  expect(screen.getByRole("button", { name: /^Today, 9:16 AM/ })).toHaveTextContent(/25 min/);
+});
+
+test("a task with more than five sessions links to its own history", async () => {
+  const sessions = Array.from({ length: 6 }, () => buildSession({ taskId: "essay" }));
+  await renderApp({ url: "/task/essay", data: { tasks, sessions } });
+  await flushEffects();
+
+  await pressButton("Show all 6 sessions");
+
+  expect(screen).toHavePathnameWithParams("/sessions?taskId=essay");
+});

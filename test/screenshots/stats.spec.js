@@ -59,3 +59,9 @@ test("a session that no longer exists", async ({ openApp, captureScreen }) => {
   await openApp("/session/missing");
   await captureScreen("stats-session-missing");
 });
+
+test("the sessions of a task", async ({ page, t, openApp, captureScreen }) => {
+  await openApp("/task/essay", { hasSampleData: true });
+  await page.getByRole("button", { name: t("stats.sessions.add") }).scrollIntoViewIfNeeded();
+  await captureScreen("stats-task-sessions");
+});

@@ -25,7 +25,7 @@ function CategoryRow({ category, percent }) {
   const { t, formatStudyTime } = useLocale();
   const { colors, getHexTone } = useTheme();
   const styles = useStyles(createStyles);
-  const name = category.name ?? t("stats.categories.none");
+  const name = category.name ?? t("categories.none");
   const duration = formatStudyTime(category.totalSec);
   const backgroundColor = category.color ? getHexTone(category.color).primary : colors.outline;
   const summary = t("stats.categories.summary", { name, duration, percent: Math.round(percent) });
