@@ -21,15 +21,28 @@ export const DEFAULT_TASK_FIELDS = {
 
 /** Returns an open task with defaults for the omitted fields, or throws a ValidationError. */
 export function buildNewTask({ nowMs, ...fields }) {
-  const blankTask = { ...DEFAULT_TASK_FIELDS, status: "open", createdAt: toTimestamp(nowMs) };
-  return applyTaskChanges(blankTask, fields, nowMs);
+  const now = toTimestamp(nowMs);
+  return applyTaskChanges({ ...DEFAULT_TASK_FIELDS, status: "open", createdAt: now, updatedAt: now }, fields, nowMs);
 }
 
-/** Returns task with changes applied, or throws a ValidationError. A new rule or due date restarts the series. */
+/**
+ * Returns task with changes applied, or throws a ValidationError. updatedAt moves only if a value differs, because a
+ * backup merge compares it. A new repeatRule or dueAt restarts the series.
+ */
 export function applyTaskChanges(task, changes, nowMs) {
-  const nextTask = parseEntity(taskSchema, { ...task, ...changes, updatedAt: toTimestamp(nowMs) });
-  if (nextTask.repeatRule === task.repeatRule && nextTask.dueAt === task.dueAt) return nextTask;
-  return { ...nextTask, repeatAnchorAt: nextTask.repeatRule === null ? null : nextTask.dueAt };
+  const nextTask = parseEntity(taskSchema, { ...task, ...changes });
+  const isChanged = (field) => nextTask[field] !== task[field];
+
+  if (Object.keys(nextTask).some(isChanged)) nextTask.updatedAt = toTimestamp(nowMs);
+  if (isChanged("repeatRule") || isChanged("dueAt")) {
+    nextTask.repeatAnchorAt = nextTask.repeatRule === null ? null : nextTask.dueAt;
+  }
+  return nextTask;
+}
+
+/** A reminder and a repeat both count from the due date, so fields that have no dueAt lose them. */
+export function clearUndatedFields(fields) {
+  return fields.dueAt === null ? { ...fields, reminderOffsetMin: null, repeatRule: null, repeatDays: 0 } : fields;
 }
 
 /**

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { removeTokens } from "@/domain/quickEntry";
-import { DEFAULT_TASK_FIELDS } from "@/domain/tasks";
+import { clearUndatedFields, DEFAULT_TASK_FIELDS } from "@/domain/tasks";
 import { useQuickEntry } from "./useQuickEntry";
 
 /**
@@ -22,14 +22,16 @@ export function useTaskDraft(task, { hasQuickEntry, nowMs }) {
     }));
   }
 
+  const fields = {
+    ...Object.fromEntries(Object.keys(DEFAULT_TASK_FIELDS).map((field) => [field, task[field]])),
+    ...changes,
+    ...Object.fromEntries(tokens.map(({ field, value }) => [field, value])),
+    title: removeTokens(titleText, tokens),
+  };
+
   return {
     titleText,
-    fields: {
-      ...Object.fromEntries(Object.keys(DEFAULT_TASK_FIELDS).map((field) => [field, task[field]])),
-      ...changes,
-      ...Object.fromEntries(tokens.map(({ field, value }) => [field, value])),
-      title: removeTokens(titleText, tokens),
-    },
+    fields: clearUndatedFields(fields),
     tokens,
     hasChanges: Object.keys(changes).some((field) => changes[field] !== task[field]),
     updateFields,

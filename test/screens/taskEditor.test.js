@@ -1,6 +1,15 @@
 import { fireEvent, screen } from "expo-router/testing-library";
+import { MINUTE_MS } from "@/domain/time";
 import { buildSubtask, buildTask } from "../helpers/builders";
-import { pickDateTime, pressButton, pressControl, renderApp, submitText, typeText } from "../helpers/renderApp";
+import {
+  advanceTime,
+  pickDateTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  submitText,
+  typeText,
+} from "../helpers/renderApp";
 
 function renderNewTask(options) {
   return renderApp({ url: "/task/new", ...options });
@@ -63,6 +72,30 @@ describe("saving", () => {
 
     expect(screen).toHavePathname("/timer");
     expect(await app.readCollection("tasks")).toMatchObject([{ title: "Essay draft" }]);
+  });
+
+  test("a cancelled Start focus leaves the new task open as a stored one", async () => {
+    await renderApp({ data: { tasks: [buildTask({ title: "Midterm" })] } });
+    await pressButton("Focus on Midterm");
+    await advanceTime(2 * MINUTE_MS);
+    await pressControl("tab", "Tasks");
+    await pressButton("Add task");
+    await typeText("Title", "Essay draft");
+
+    await pressButton("Start focus");
+    await pressButton("Cancel");
+
+    expect(screen.getByRole("button", { name: "Delete task" })).toBeOnTheScreen();
+  });
+
+  test("Undo restores a task that was deleted in its editor", async () => {
+    await renderEssay();
+
+    await pressButton("Delete task");
+    expect(screen.getByText("No tasks yet")).toBeOnTheScreen();
+    await pressButton("Undo");
+
+    expect(screen.getByRole("button", { name: /0 of 2 subtasks/ })).toBeOnTheScreen();
   });
 
   test("an unknown id shows that the task is gone", async () => {
@@ -134,6 +167,18 @@ describe("dates", () => {
     await pressControl("radio", /^Tomorrow/);
 
     expect(screen.getByText("Tomorrow, 11:59 PM")).toBeOnTheScreen();
+  });
+
+  test("removing the due date removes the reminder and the repeat", async () => {
+    const app = await renderEssay({ dueAt: "2027-01-18T08:00:00.000Z", reminderOffsetMin: 30, repeatRule: "daily" });
+
+    await pressButton(/^Due/);
+    await pressButton("Remove due date");
+    await pressButton("Save");
+
+    expect(await app.readCollection("tasks")).toMatchObject([
+      { dueAt: null, reminderOffsetMin: null, repeatRule: null },
+    ]);
   });
 
   test("a reminder whose time has passed says so", async () => {

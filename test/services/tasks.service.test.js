@@ -59,6 +59,14 @@ describe("saveTask", () => {
     expect(listTitles(task.subtasks)).toEqual(["Introduction", "Conclusion", "Sources"]);
   });
 
+  test("a save that changes nothing keeps updatedAt", async () => {
+    const context = await createTestContext({ tasks: [essay] });
+
+    await saveTask(context, { id: "essay", title: "Essay draft " });
+
+    expect(await readCollection(context, "tasks")).toMatchObject([{ updatedAt: "2027-01-04T08:00:00.000Z" }]);
+  });
+
   test("only a changed subtask gets a new updatedAt", async () => {
     const context = await createTestContext({ tasks: [essay], subtasks });
 

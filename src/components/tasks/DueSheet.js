@@ -15,9 +15,6 @@ const SHORTCUTS = [
   { labelKey: "tasks.due.inOneWeek", dayOffset: 7 },
 ];
 
-/** A reminder and a repeat both count from the due date, so they go with it. */
-const UNDATED_FIELDS = { dueAt: null, reminderOffsetMin: null, repeatRule: null, repeatDays: 0 };
-
 export function DueSheet({ fields, nowMs, onChange, onClose }) {
   const { t, formatDate, formatTime } = useLocale();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -30,14 +27,14 @@ export function DueSheet({ fields, nowMs, onChange, onClose }) {
     };
   });
 
-  function handleSelect(changes) {
+  function handleSelect(dueAt) {
     onClose();
-    onChange(changes);
+    onChange({ dueAt });
   }
 
   return (
     <BottomSheet title={t("tasks.fields.due")} onClose={onClose}>
-      <ChoiceList options={options} value={fields.dueAt} onSelect={(dueAt) => handleSelect({ dueAt })} />
+      <ChoiceList options={options} value={fields.dueAt} onSelect={handleSelect} />
       <RowGroup>
         <ListRow
           icon="calendar-outline"
@@ -50,7 +47,7 @@ export function DueSheet({ fields, nowMs, onChange, onClose }) {
             icon="close-circle-outline"
             tone="error"
             label={t("tasks.due.remove")}
-            onPress={() => handleSelect(UNDATED_FIELDS)}
+            onPress={() => handleSelect(null)}
           />
         )}
       </RowGroup>
@@ -59,7 +56,7 @@ export function DueSheet({ fields, nowMs, onChange, onClose }) {
           title={t("tasks.due.pickerTitle")}
           mode="datetime"
           value={new Date(fields.dueAt ?? toDateOnlyDueAt(nowMs))}
-          onSelect={(date) => handleSelect({ dueAt: toTimestamp(date) })}
+          onSelect={(date) => handleSelect(toTimestamp(date))}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -84,7 +84,14 @@ export function TaskFieldRows({ fields, task, nowMs, onChange }) {
           {estimateMin === null && <Chip {...getControlProps("estimate", "hourglass-outline")} />}
         </View>
       )}
-      {Sheet && <Sheet fields={fields} nowMs={nowMs} onChange={onChange} onClose={() => setSheetName(null)} />}
+      {Sheet && (
+        <Sheet
+          fields={{ ...fields, categoryId: category?.id ?? null }}
+          nowMs={nowMs}
+          onChange={onChange}
+          onClose={() => setSheetName(null)}
+        />
+      )}
     </View>
   );
 }

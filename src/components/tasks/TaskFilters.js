@@ -1,11 +1,12 @@
 import { memo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { ChoiceSheet } from "@/components/ui/ChoiceSheet";
 import { useAppStore } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
 import { usePriorityOptions } from "@/hooks/usePriorityOptions";
 import { useTheme } from "@/hooks/useTheme";
+import { SCREEN_MARGIN } from "@/theme/metrics";
 
 export const TaskFilters = memo(function TaskFiltersContent({ filters, onChange }) {
   const { t } = useLocale();
@@ -14,7 +15,13 @@ export const TaskFilters = memo(function TaskFiltersContent({ filters, onChange 
   const priorityOptions = usePriorityOptions();
 
   return (
-    <View style={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.row}
+    >
       {categories.length > 0 && (
         <FilterChip
           title={t("tasks.fields.category")}
@@ -41,7 +48,7 @@ export const TaskFilters = memo(function TaskFiltersContent({ filters, onChange 
         isSelected={filters.isCompleted}
         onPress={() => onChange({ isCompleted: !filters.isCompleted })}
       />
-    </View>
+    </ScrollView>
   );
 });
 
@@ -71,4 +78,8 @@ function FilterChip({ title, allLabel, options, value, onSelect }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: "row", flexWrap: "wrap", gap: 8 } });
+const styles = StyleSheet.create({
+  // The chips scroll to the screen's edges, and the vertical padding holds their touch targets.
+  scrollView: { marginHorizontal: -SCREEN_MARGIN, marginVertical: -5 },
+  row: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 5 },
+});

@@ -31,7 +31,7 @@ export const TaskList = memo(function TaskListContent({ query, filters, nowMs, o
 
   useEffect(() => {
     listRef.current.scrollToTop();
-  }, [query]);
+  }, [query, filters]);
 
   function renderItem({ item }) {
     const isOverdue = item.group === "overdue";
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: FAB_CLEARANCE },
   header: { gap: CARD_GAP },
   // Each placeholder brings its own margins.
-  placeholder: { marginHorizontal: -SCREEN_MARGIN, paddingTop: 32 },
+  placeholder: { marginHorizontal: -SCREEN_MARGIN, paddingTop: 12 },
 });

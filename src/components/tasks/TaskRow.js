@@ -11,19 +11,21 @@ import { TaskSummaryButton } from "./TaskSummaryButton";
 /** onToggle completes an open task and reopens a completed one. Both handlers take the task's id. */
 export const TaskRow = memo(function TaskRowContent({ task, isOverdue, todayMs, onToggle, onDelete }) {
   const { t } = useLocale();
-  // An id and not a flag, because the list may recycle this row for another task in the meantime.
-  const [togglingId, setTogglingId] = useState(null);
-  const isToggling = togglingId === task.id;
+  // It names its task, because the list may recycle this row for another one before the write ends.
+  const [pendingToggle, setPendingToggle] = useState(null);
+  const isToggling = pendingToggle?.taskId === task.id;
   const isDone = task.status === "done";
+  const isChecked = isToggling ? pendingToggle.isChecked : isDone;
 
   /** Changes the check mark at once, and gives it time to be seen before the row leaves. */
   function handleToggle() {
     if (isToggling) return;
 
-    setTogglingId(task.id);
+    const toggle = { taskId: task.id, isChecked: !isDone };
+    setPendingToggle(toggle);
     setTimeout(async () => {
       await onToggle(task.id);
-      setTogglingId((id) => (id === task.id ? null : id));
+      setPendingToggle((latestToggle) => (latestToggle === toggle ? null : latestToggle));
     }, ANIMATION_MS);
   }
 
@@ -38,7 +40,7 @@ export const TaskRow = memo(function TaskRowContent({ task, isOverdue, todayMs, 
     <SwipeRow swipeRightAction={actions.toggle} swipeLeftAction={actions.delete}>
       <View style={styles.row}>
         <PriorityBar priority={task.priority} />
-        <Checkbox label={task.title} isChecked={isDone !== isToggling} onChange={handleToggle} />
+        <Checkbox label={task.title} isChecked={isChecked} onChange={handleToggle} />
         <TaskSummaryButton
           task={task}
           isOverdue={isOverdue}
