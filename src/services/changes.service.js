@@ -35,16 +35,19 @@ export async function commitChange(context, topics, write) {
   return result;
 }
 
-/** Reloads the stores and queries that watch these topics, and updates the scheduled notifications. */
-export async function publishChange(context, topics) {
+/**
+ * Reloads the stores and queries that watch these topics, and updates the scheduled notifications. A scope of
+ * { taskId } states that no other task changed.
+ */
+export async function publishChange(context, topics, scope) {
   await Promise.all([
-    context.changes.emit(topics),
+    context.changes.emit(topics, scope),
     hasCommonTopic(topics, NOTIFICATION_TOPICS) &&
       syncNotifications(context, { canSkip: !hasCommonTopic(topics, FULL_SYNC_TOPICS) }),
   ]);
 }
 
-/** Calls listener after each change to one of topics. Returns the function that unsubscribes. */
+/** Calls listener(scope) after each change to one of topics. Returns the function that unsubscribes. */
 export function watchTopics(context, topics, listener) {
-  return context.changes.subscribe((changedTopics) => hasCommonTopic(topics, changedTopics) && listener());
+  return context.changes.subscribe((changedTopics, scope) => hasCommonTopic(topics, changedTopics) && listener(scope));
 }

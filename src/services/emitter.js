@@ -9,8 +9,8 @@ export function createEmitter() {
         listeners.delete(listener);
       };
     },
-    async emit(event) {
-      await Promise.all([...listeners].map((listener) => listener(event)));
+    async emit(...args) {
+      await Promise.all([...listeners].map((listener) => listener(...args)));
     },
   };
 }

@@ -64,7 +64,7 @@ export async function saveTask(context, { id, subtasks, categoryName, ...fields 
     await upsertRows(tx, tasksTable, [{ ...task, categoryId }]);
     if (subtasks) await replaceSubtasks(tx, { taskId: id, drafts: subtasks, storedSubtasks, nowMs });
   });
-  publishChange(context, categoryName ? ["tasks", "categories"] : ["tasks"]);
+  publishChange(context, categoryName ? ["tasks", "categories"] : ["tasks"], { taskId: id });
 }
 
 /** Does nothing for a task that has been deleted. */

@@ -53,7 +53,7 @@ test("the Add subtask field keeps focus and stays in view for 12 subtasks", asyn
   const field = page.getByLabel("Add subtask");
 
   await field.click();
-  for (let step = 1; step <= 12; step++) await page.keyboard.type(`Step ${step}\n`);
+  for (let step = 1; step <= 12; step++) await page.keyboard.type(`Step ${step}\n`, { delay: 30 });
 
   await expect(page.getByText("0/12")).toBeAttached();
   await expect(field).toBeFocused();

@@ -1,5 +1,6 @@
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
+import { useScrollOffset } from "react-native-reanimated";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { SectionHeader } from "@/components/ui/SectionHeader";
@@ -14,6 +15,8 @@ export function SubtaskSection({ subtaskDraft, scrollRef, onCheck }) {
   const { t } = useLocale();
   const { colors } = useTheme();
   const inputRef = useRef(null);
+  const cardHeight = useRef(0);
+  const scrollOffset = useScrollOffset(scrollRef);
   const { subtasks, newTitle, setSubtasks, setNewTitle, submitNewTitle } = subtaskDraft;
   const doneCount = subtasks.filter((subtask) => subtask.done).length;
 
@@ -22,9 +25,12 @@ export function SubtaskSection({ subtaskDraft, scrollRef, onCheck }) {
     submitNewTitle();
   }
 
-  // Each new row pushes the field down, and the scroll view follows only a field that changes size or gains focus.
-  function handleLayout() {
-    if (inputRef.current?.isFocused()) scrollRef.current.assureFocusedInputVisible();
+  /** Scrolls by the height of each new row, so that the focused field keeps its position above the keyboard. */
+  function handleLayout({ nativeEvent: { layout } }) {
+    const addedHeight = layout.height - cardHeight.current;
+    cardHeight.current = layout.height;
+    if (inputRef.current?.isFocused())
+      scrollRef.current.scrollTo({ y: scrollOffset.get() + addedHeight, animated: false });
   }
 
   return (

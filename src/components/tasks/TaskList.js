@@ -3,7 +3,6 @@ import { startOfDay } from "date-fns/startOfDay";
 import { memo, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { GoalCard } from "@/components/plan/GoalCard";
-import { RowGroupItem } from "@/components/ui/Card";
 import { InlineError } from "@/components/ui/InlineError";
 import { LoadError } from "@/components/ui/LoadError";
 import { SectionHeader } from "@/components/ui/SectionHeader";
@@ -16,6 +15,9 @@ import { CARD_GAP, FAB_CLEARANCE, SCREEN_MARGIN } from "@/theme/metrics";
 import { TaskFilters } from "./TaskFilters";
 import { TaskListEmptyView } from "./TaskListEmptyView";
 import { TaskRow } from "./TaskRow";
+
+/** Adding or removing a task moves every mounted row, so few are mounted beyond the screen. */
+const DRAW_DISTANCE = 200;
 
 const getItemKey = (item) => item.key;
 const getItemType = (item) => item.type;
@@ -46,15 +48,15 @@ export const TaskList = memo(function TaskListContent({ query, filters, nowMs, o
     }
 
     return (
-      <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-        <TaskRow
-          task={item.task}
-          isOverdue={isOverdue}
-          todayMs={todayMs}
-          onToggle={item.task.status === "done" ? reopenTask : completeTask}
-          onDelete={deleteTask}
-        />
-      </RowGroupItem>
+      <TaskRow
+        task={item.task}
+        isFirst={item.isFirst}
+        isLast={item.isLast}
+        isOverdue={isOverdue}
+        todayMs={todayMs}
+        onToggle={item.task.status === "done" ? reopenTask : completeTask}
+        onDelete={deleteTask}
+      />
     );
   }
 
@@ -73,6 +75,7 @@ export const TaskList = memo(function TaskListContent({ query, filters, nowMs, o
         keyExtractor={getItemKey}
         getItemType={getItemType}
         renderItem={renderItem}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { RowGroupItem } from "@/components/ui/Card";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { SwipeRow } from "@/components/ui/SwipeRow";
 import { useLocale } from "@/hooks/useLocale";
@@ -9,7 +10,7 @@ import { PriorityBar } from "./PriorityBar";
 import { TaskSummaryButton } from "./TaskSummaryButton";
 
 /** onToggle completes an open task and reopens a completed one. Both handlers take the task's id. */
-export const TaskRow = memo(function TaskRowContent({ task, isOverdue, todayMs, onToggle, onDelete }) {
+export const TaskRow = memo(function TaskRowContent({ task, isFirst, isLast, isOverdue, todayMs, onToggle, onDelete }) {
   const { t } = useLocale();
   // It names its task, because the list may recycle this row for another one before the write ends.
   const [pendingToggle, setPendingToggle] = useState(null);
@@ -37,20 +38,22 @@ export const TaskRow = memo(function TaskRowContent({ task, isOverdue, todayMs, 
   };
 
   return (
-    <SwipeRow swipeRightAction={actions.toggle} swipeLeftAction={actions.delete}>
-      <View style={styles.row}>
-        <PriorityBar priority={task.priority} />
-        <Checkbox label={task.title} isChecked={isChecked} onChange={handleToggle} />
-        <TaskSummaryButton
-          task={task}
-          isOverdue={isOverdue}
-          todayMs={todayMs}
-          accessibilityActions={Object.entries(actions).map(([name, { label }]) => ({ name, label }))}
-          onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName].onTrigger()}
-          onPress={() => router.navigate({ pathname: "/task/[id]", params: { id: task.id } })}
-        />
-      </View>
-    </SwipeRow>
+    <RowGroupItem isFirst={isFirst} isLast={isLast}>
+      <SwipeRow swipeRightAction={actions.toggle} swipeLeftAction={actions.delete}>
+        <View style={styles.row}>
+          <PriorityBar priority={task.priority} />
+          <Checkbox label={task.title} isChecked={isChecked} onChange={handleToggle} />
+          <TaskSummaryButton
+            task={task}
+            isOverdue={isOverdue}
+            todayMs={todayMs}
+            accessibilityActions={Object.entries(actions).map(([name, { label }]) => ({ name, label }))}
+            onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName].onTrigger()}
+            onPress={() => router.navigate({ pathname: "/task/[id]", params: { id: task.id } })}
+          />
+        </View>
+      </SwipeRow>
+    </RowGroupItem>
   );
 });
 
