@@ -37,7 +37,7 @@ export async function commitChange(context, topics, write) {
 
 /**
  * Reloads the stores and queries that watch these topics, and updates the scheduled notifications. A scope of
- * { taskId } states that no other task changed.
+ * { savedTask } holds the list row of the only task that changed.
  */
 export async function publishChange(context, topics, scope) {
   await Promise.all([

@@ -52,7 +52,7 @@ export async function getTaskDetail({ db }, { taskId }) {
  * It resolves on commit, so that the editor closes while the stores reload and the notifications sync.
  */
 export async function saveTask(context, { id, subtasks, categoryName, ...fields }) {
-  await context.db.runTransaction(async (tx) => {
+  const savedTask = await context.db.runTransaction(async (tx) => {
     const nowMs = Date.now();
     const storedTask = await selectRow(tx, tasksTable, id);
     const storedSubtasks = storedTask ? await selectSubtasks(tx, id) : [];
@@ -63,8 +63,9 @@ export async function saveTask(context, { id, subtasks, categoryName, ...fields 
 
     await upsertRows(tx, tasksTable, [{ ...task, categoryId }]);
     if (subtasks) await replaceSubtasks(tx, { taskId: id, drafts: subtasks, storedSubtasks, nowMs });
+    return selectTaskSummary(tx, id);
   });
-  publishChange(context, categoryName ? ["tasks", "categories"] : ["tasks"], { taskId: id });
+  publishChange(context, categoryName ? ["tasks", "categories"] : ["tasks"], { savedTask });
 }
 
 /** Does nothing for a task that has been deleted. */

@@ -1,5 +1,5 @@
 import { compareTasks } from "@/domain/tasks";
-import { getTaskSummary, hasAnyTask, listOpenTasks } from "@/services/tasks.service";
+import { hasAnyTask, listOpenTasks } from "@/services/tasks.service";
 import { createDataStore } from "./createDataStore";
 import { reuseUnchangedRows } from "./reuseUnchangedRows";
 
@@ -7,16 +7,15 @@ import { reuseUnchangedRows } from "./reuseUnchangedRows";
 export function createTasksStore(context) {
   return createDataStore(context, ["tasks", "sessions"], async (previousState, scope) => {
     const openTasks =
-      scope?.taskId && previousState.loadError === null
-        ? await reloadTask(context, previousState.openTasks, scope.taskId)
+      scope?.savedTask && previousState.loadError === null
+        ? mergeSavedTask(previousState.openTasks, scope.savedTask)
         : reuseUnchangedRows(previousState?.openTasks ?? [], await listOpenTasks(context));
     return { openTasks, hasTasks: openTasks.length > 0 || (await hasAnyTask(context)) };
   });
 }
 
-/** Reads one row instead of every open task, so a saved task appears as fast in a long list as in a short one. */
-async function reloadTask(context, openTasks, taskId) {
-  const task = await getTaskSummary(context, { taskId });
-  const otherTasks = openTasks.filter(({ id }) => id !== taskId);
-  return task?.status === "open" ? [...otherTasks, task].sort(compareTasks) : otherTasks;
+/** Needs no query, so the saved task's row renders in the frame in which its editor closes. */
+function mergeSavedTask(openTasks, savedTask) {
+  const otherTasks = openTasks.filter(({ id }) => id !== savedTask.id);
+  return savedTask.status === "open" ? [...otherTasks, savedTask].sort(compareTasks) : otherTasks;
 }
