@@ -3,6 +3,8 @@ import { startOfMinute } from "date-fns/startOfMinute";
 import { toDateOnlyDueAt } from "./tasks";
 import { toTimestamp } from "./time";
 
+const MAX_YEARS_AHEAD = 10;
+
 /** Announces a date, and is removed from the title with it. */
 const PREPOSITION = /^(?:(?:due|by|before|pour|avant|le(?= \d)) +)+/i;
 const ARTICLE = /^(?:the|a|le|la|un|du|de|en)$/i;
@@ -24,7 +26,7 @@ export function parseDuePhrase(phrase, { previousWord, language, regionCode, now
   const parseText = (reference) => getParser(language, regionCode).parse(text, reference, { forwardDate: true })[0];
 
   const result = parseText(new Date(nowMs));
-  if (result?.text !== text || result.end) return null;
+  if (result?.text !== text || result.end || !isWithinHorizon(result.date(), nowMs)) return null;
   if (!isDeadline(result, { previousWord, hasPreposition: PREPOSITION.test(phrase) })) return null;
 
   // chrono puts a date with no time at noon, so in the afternoon it would move today's date a week or a year ahead.
@@ -32,6 +34,11 @@ export function parseDuePhrase(phrase, { previousWord, language, regionCode, now
     ? toTimestamp(startOfMinute(result.date()))
     : toDateOnlyDueAt(parseText(startOfDay(nowMs)).date());
   return Date.parse(dueAt) >= startOfDay(nowMs) ? dueAt : null;
+}
+
+/** Also false for an invalid date, which chrono returns for "in 999999999 years". */
+function isWithinHorizon(date, nowMs) {
+  return date.getFullYear() <= new Date(nowMs).getFullYear() + MAX_YEARS_AHEAD;
 }
 
 function normalizePhrase(phrase, language) {

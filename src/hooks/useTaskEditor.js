@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useRef } from "react";
+import { MAX_LENGTH } from "@/domain/limits";
 import { saveTask, setSubtaskDone } from "@/services/tasks.service";
 import { closeScreen } from "./navigation";
 import { useAction } from "./useAction";
@@ -83,7 +84,7 @@ export function useTaskEditor(task, draft, subtaskDraft) {
 
   /** An error about a blank title lasts only until that title is filled in. */
   function getSaveError() {
-    if (saveAction.errorField === "title") return null;
+    if (saveAction.errorField === "title" && draft.fields.title.length <= MAX_LENGTH.taskTitle) return null;
     if (!saveAction.errorField?.startsWith("subtasks.")) return saveAction.errorMessage;
     return subtaskDraft.subtasks.some(isBlank) ? t("tasks.subtasks.nameRequired") : null;
   }

@@ -51,6 +51,8 @@ test.each([
   "Notes from yesterday",
   "Library mon-fri",
   "Run 400m",
+  "Climate in 100 years",
+  "The universe in 999999999 years",
   "Tomorrow",
   "Friday reading group",
   "Essay #History outline",

@@ -15,13 +15,17 @@ function renderNewTask(options) {
   return renderApp({ url: "/task/new", ...options });
 }
 
-function renderEssay(fields, options) {
-  const subtasks = ["Sources", "Outline"].map((title, position) => buildSubtask({ taskId: "essay", title, position }));
+function renderEssay(fields, { subtasks, ...options } = {}) {
   return renderApp({
     url: "/task/essay",
     data: { tasks: [buildTask({ id: "essay", ...fields })], subtasks },
     ...options,
   });
+}
+
+function renderEssayWithSubtasks() {
+  const subtasks = ["Sources", "Outline"].map((title, position) => buildSubtask({ taskId: "essay", title, position }));
+  return renderEssay({}, { subtasks });
 }
 
 describe("saving", () => {
@@ -89,7 +93,7 @@ describe("saving", () => {
   });
 
   test("Undo restores a task that was deleted in its editor", async () => {
-    await renderEssay();
+    await renderEssayWithSubtasks();
 
     await pressButton("Delete task");
     expect(screen.getByText("No tasks yet")).toBeOnTheScreen();
@@ -107,7 +111,7 @@ describe("saving", () => {
 
 describe("subtasks", () => {
   test("a checked subtask is stored at once, so Back does not ask", async () => {
-    await renderEssay();
+    await renderEssayWithSubtasks();
 
     await pressControl("checkbox", "Sources");
     await pressButton("Back");
@@ -116,7 +120,7 @@ describe("subtasks", () => {
   });
 
   test("Save includes the text that is still in the Add subtask field", async () => {
-    await renderEssay();
+    await renderEssayWithSubtasks();
     await submitText("Add subtask", "Introduction");
     await typeText("Add subtask", "Conclusion");
 
@@ -126,7 +130,7 @@ describe("subtasks", () => {
   });
 
   test("Move up reorders a subtask without a drag", async () => {
-    const app = await renderEssay();
+    const app = await renderEssayWithSubtasks();
 
     await pressButton("Move or delete Outline");
     await pressButton("Move up");
@@ -139,7 +143,7 @@ describe("subtasks", () => {
   });
 
   test("a subtask renamed to nothing gets an inline error", async () => {
-    await renderEssay();
+    await renderEssayWithSubtasks();
     fireEvent.changeText(screen.getByDisplayValue("Sources"), "");
 
     await pressButton("Save");
