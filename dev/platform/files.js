@@ -5,8 +5,8 @@ export function createPreviewFiles({ onArchiveDatabase }) {
   return {
     pickFile,
     shareBackup: async (name, chunks) => downloadFile(new File(chunks, name)),
-    listSnapshotFiles: async () => [...snapshots.values()].map(describeFile),
-    writeSnapshotFile: async (name, chunks) => void snapshots.set(name, new File(chunks, name)),
+    listSnapshotFiles: async () => [...snapshots.values()],
+    writeSnapshotFile: async (name, chunks) => void snapshots.set(name, createMemoryFile(name, chunks)),
     deleteSnapshotFile: async (name) => void snapshots.delete(name),
     async archiveDatabase() {
       onArchiveDatabase();
@@ -21,13 +21,18 @@ function pickFile() {
     const input = document.createElement("input");
     input.type = "file";
     input.oncancel = () => resolve(null);
-    input.onchange = () => resolve(describeFile(input.files[0]));
+    input.onchange = () => {
+      const [file] = input.files;
+      resolve({ name: file.name, sizeBytes: file.size, readText: () => file.text() });
+    };
     input.click();
   });
 }
 
-function describeFile(file) {
-  return { name: file.name, sizeBytes: file.size, readText: () => file.text() };
+/** The character count stands in for sizeBytes. */
+function createMemoryFile(name, chunks) {
+  const sizeBytes = chunks.reduce((total, chunk) => total + chunk.length, 0);
+  return { name, sizeBytes, readText: async () => chunks.join("") };
 }
 
 function downloadFile(file) {

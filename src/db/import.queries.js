@@ -18,23 +18,19 @@ export async function runBulkTransaction(db, write) {
 
 /** Resolves to a Map from id to updatedAt for each collection that has that field. */
 export async function selectRowVersions(db) {
-  const versions = {};
-  for (const [key, table] of Object.entries(COLLECTION_TABLES)) {
-    if (!table.fields.includes("updatedAt")) continue;
-
-    const { json } = await db.getFirst(
-      `SELECT json_group_array(json_array(id, updated_at)) AS json FROM ${table.name}`,
-    );
-    versions[key] = new Map(JSON.parse(json));
-  }
-  return versions;
+  const selections = Object.entries(COLLECTION_TABLES)
+    .filter(([, table]) => table.fields.includes("updatedAt"))
+    .map(([key, table]) => `(SELECT json_group_array(json_array(id, updated_at)) FROM ${table.name}) AS ${key}`);
+  const row = await db.getFirst(`SELECT ${selections}`);
+  return Object.fromEntries(Object.entries(row).map(([key, json]) => [key, new Map(JSON.parse(json))]));
 }
 
 /** Deletes every row that a backup holds. Saved laps go with their sessions, and those of a running stopwatch stay. */
-export async function deleteBackupRows(db) {
+export function deleteBackupRows(db) {
   const tables = Object.values(COLLECTION_TABLES).filter((table) => table !== lapsTable);
   // Children go first, so that no foreign key action updates a row that is about to be deleted.
-  for (const table of tables.reverse()) await db.run(`DELETE FROM ${table.name}`);
+  const statements = tables.reverse().map((table) => `DELETE FROM ${table.name};`);
+  return db.runScript(statements.join("\n"));
 }
 
 /** Leaves the database as a fresh install has it. */

@@ -3,7 +3,7 @@ import { BACKUP_COLLECTIONS, BACKUP_FORMAT, BACKUP_VERSION, countRows, InvalidBa
 import { settingsSchema, timestamp } from "./schemas";
 
 /** The longest that validation holds the JavaScript thread before it lets a frame render. */
-const TIME_SLICE_MS = 50;
+const TIME_SLICE_MS = 100;
 const MAX_QUOTED_VALUE_LENGTH = 40;
 
 const headerSchema = v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)), exportedAt: timestamp });

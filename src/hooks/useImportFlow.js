@@ -3,6 +3,9 @@ import { createStore } from "zustand/vanilla";
 import { InvalidBackupError } from "@/domain/backupFormat";
 import { readBackup } from "@/services/import.service";
 
+/** Rendering shares the JavaScript thread with the import, so each update delays it. */
+const PROGRESS_INTERVAL_MS = 200;
+
 /**
  * Holds the steps of importing one file. It takes platform as a parameter, because it also runs without a database.
  *
@@ -27,9 +30,17 @@ export function useImportFlow(platform) {
     stepController.current = new AbortController();
     const { signal } = stepController.current;
     const setStepState = (nextState) => !signal.aborted && setState(nextState);
-    const onProgress = (progress) => !signal.aborted && progressStore.setState(progress);
+    let reportedAtMs = Date.now();
 
-    onProgress(0);
+    function onProgress(progress) {
+      const isDue = progress === 1 || Date.now() - reportedAtMs >= PROGRESS_INTERVAL_MS;
+      if (signal.aborted || !isDue) return;
+
+      reportedAtMs = Date.now();
+      progressStore.setState(progress);
+    }
+
+    progressStore.setState(0);
     setStepState({ status });
     return { signal, setStepState, onProgress };
   }

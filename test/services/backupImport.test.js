@@ -2,9 +2,10 @@ import { selectSingleton, updateSingleton } from "@/db/rows.queries";
 import { timerStateTable } from "@/db/tables";
 import { eraseAllData } from "@/services/erase.service";
 import { getSettings } from "@/services/settings.service";
+import { getTodayStudySeconds } from "@/services/stats.service";
 import minimalBackup from "../fixtures/minimal-backup.json";
 import { buildBackupText, buildLap, buildLinkedData, exportText, importText, readAllData } from "../helpers/backups";
-import { buildNote, buildSubtask, buildTask, buildTodo } from "../helpers/builders";
+import { buildNote, buildSession, buildSubtask, buildTask, buildTodo } from "../helpers/builders";
 import { createTestContext, readCollection } from "../helpers/testContext";
 
 const MINIMAL_TEXT = JSON.stringify(minimalBackup);
@@ -72,6 +73,14 @@ test("replace deletes the rows that the file lacks", async () => {
 
   const { settings, ...collections } = await readAllData(context);
   expect(Object.values(collections).flat()).toEqual([]);
+});
+
+test("replace updates the study totals", async () => {
+  const context = await createTestContext({ sessions: [buildSession({ durationSec: 1500 })] });
+
+  await importText(context, buildBackupText({ sessions: [buildSession({ durationSec: 600 })] }), "replace");
+
+  expect(await getTodayStudySeconds(context)).toBe(600);
 });
 
 test("replace takes the file's row over a newer local one", async () => {

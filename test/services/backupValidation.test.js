@@ -74,7 +74,7 @@ test("validation reports progress and waits for a timer after each time slice", 
   const file = createFakeFile({ name: "backup.json", text: buildBackupText({ todos: [buildTodo(), buildTodo()] }) });
   const onProgress = jest.fn();
   let nowMs = 0;
-  const nowSpy = jest.spyOn(Date, "now").mockImplementation(() => (nowMs += 50));
+  const nowSpy = jest.spyOn(Date, "now").mockImplementation(() => (nowMs += 100));
 
   const backupPromise = readBackup(file, onProgress);
   await jest.runAllTimersAsync();

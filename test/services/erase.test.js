@@ -29,6 +29,10 @@ test("eraseAllData leaves the rows and settings of a fresh install", async () =>
   expect(await readAllData(context)).toEqual(await readAllData(await createTestContext()));
 });
 
+test("eraseAllData leaves no daily study total", async () => {
+  expect(await context.db.getAll("SELECT * FROM daily_totals")).toEqual([]);
+});
+
 test("eraseAllData resets the timer", async () => {
   expect(await selectSingleton(context.db, timerStateTable)).toMatchObject({ round: 1, phaseEndsAt: null });
 });
