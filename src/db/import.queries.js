@@ -61,7 +61,7 @@ export function restoreLinks(db, table, field, links) {
   );
 }
 
-/** Renumbers the subtasks of each task in which two share a position. Of those two, the one stored first stays first. */
+/** Renumbers the subtasks of each task in which two share a position. A tie keeps their insertion order. */
 export function renumberCollidingSubtasks(db) {
   return db.run(
     `UPDATE subtasks SET position = ranked.position
