@@ -30,7 +30,7 @@ function pickFile() {
 }
 
 /** The character count stands in for sizeBytes. */
-function createMemoryFile(name, chunks) {
+export function createMemoryFile(name, chunks) {
   const sizeBytes = chunks.reduce((total, chunk) => total + chunk.length, 0);
   return { name, sizeBytes, readText: async () => chunks.join("") };
 }
