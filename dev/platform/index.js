@@ -7,6 +7,8 @@ import { createPreviewFiles } from "./files";
 import { createPreviewScheduler } from "./scheduler";
 
 const doNothing = () => {};
+// expo-localization does not report the clock format in a browser.
+const uses24HourClock = !new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions().hour12;
 
 /** searchParams may hold seed (sample or long), permission (undetermined, denied or limited) and database (damaged). */
 export function createPreviewPlatform(searchParams) {
@@ -26,6 +28,7 @@ export function createPreviewPlatform(searchParams) {
     chime: createChime(),
     dateTimePicker: { Input: DateTimeInput },
     files: createPreviewFiles({ onArchiveDatabase: () => (isDatabaseDamaged = false) }),
+    getDeviceLocale: () => ({ ...core.getDeviceLocale(), uses24HourClock }),
     haptics: { playImpact: doNothing, playSuccess: doNothing },
     keepAwake: { activate: doNothing, deactivate: doNothing },
     runtime: { hasStaleTimeZone: () => false, reload: doNothing },
