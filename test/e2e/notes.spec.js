@@ -1,13 +1,5 @@
+import { dragBy } from "../helpers/browserGestures";
 import { expect, test } from "../helpers/browserTest";
-
-async function swipeLeft(page, locator, distance) {
-  const { x, y, width, height } = await locator.boundingBox();
-  const startX = x + width - 40;
-  await page.mouse.move(startX, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(startX - distance, y + height / 2, { steps: 12 });
-  await page.mouse.up();
-}
 
 test.describe("quick todos", () => {
   test.beforeEach(async ({ page, openApp }) => {
@@ -18,7 +10,7 @@ test.describe("quick todos", () => {
   test("a left swipe deletes a todo, and Undo restores it", async ({ page }) => {
     const todo = page.getByRole("button", { name: "Buy graph paper" });
 
-    await swipeLeft(page, todo, 180);
+    await dragBy(page, todo, { x: -150 });
     await expect(todo).toBeHidden();
     await page.getByRole("button", { name: "Undo" }).click();
 

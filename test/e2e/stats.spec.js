@@ -1,17 +1,10 @@
+import { dragBy } from "../helpers/browserGestures";
 import { expect, test } from "../helpers/browserTest";
-
-async function dragHorizontally(page, locator, distance) {
-  const { x, y, width, height } = await locator.boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 10 });
-  await page.mouse.up();
-}
 
 test("dragging across the chart selects the bar under the pointer", async ({ page, openApp }) => {
   await openApp("/stats", { hasSampleData: true });
 
-  await dragHorizontally(page, page.getByRole("button", { name: "January 8" }), 140);
+  await dragBy(page, page.getByRole("button", { name: "January 8" }), { x: 140 });
 
   await expect(page.getByLabel("Study time chart")).toHaveText(/^135 min.*Monday, January 11$/);
 });
@@ -20,7 +13,7 @@ test("swiping a session left deletes it", async ({ page, openApp }) => {
   await openApp("/sessions", { hasSampleData: true });
   const row = page.getByRole("button", { name: "Essay draft, 9:10 AM" });
 
-  await dragHorizontally(page, row, -160);
+  await dragBy(page, row, { x: -160 });
 
   await expect(page.getByText("Session deleted")).toBeVisible();
   await expect(row).toBeHidden();

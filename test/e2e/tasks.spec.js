@@ -1,17 +1,5 @@
-import { ANIMATION_MS } from "@/theme/metrics";
+import { dragBy } from "../helpers/browserGestures";
 import { expect, test } from "../helpers/browserTest";
-
-/** Drags from the center of locator. Each pause lets the gesture's animation frames run. */
-async function dragBy(page, locator, { x = 0, y = 0 }) {
-  await locator.hover();
-  const box = await locator.boundingBox();
-  await page.waitForTimeout(ANIMATION_MS);
-  await page.mouse.down();
-  await page.waitForTimeout(ANIMATION_MS);
-  await page.mouse.move(box.x + box.width / 2 + x, box.y + box.height / 2 + y, { steps: 12 });
-  await page.waitForTimeout(ANIMATION_MS);
-  await page.mouse.up();
-}
 
 test("a swipe to the right completes a task", async ({ page, openApp }) => {
   await openApp("/", { hasSampleData: true });
