@@ -1,5 +1,5 @@
-import { useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
+import { router, useNavigation } from "expo-router";
+import { usePreventRemove, useRoute } from "expo-router/react-navigation";
 import { useRef } from "react";
 import { useDiscardConfirmation } from "./useDiscardConfirmation";
 
@@ -11,12 +11,18 @@ import { useDiscardConfirmation } from "./useDiscardConfirmation";
  */
 export function useDiscardGuard(hasUnsavedChanges, saveChanges) {
   const navigation = useNavigation();
+  const route = useRoute();
   const confirmDiscard = useDiscardConfirmation();
   const isExitAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const { routes, index } = navigation.getState();
+    const screenCountAbove = index - routes.findIndex(({ key }) => key === route.key);
+
     const shouldExit = isExitAllowed.current || (await saveChanges?.()) || (await confirmDiscard());
     if (shouldExit) navigation.dispatch(data.action);
+    // The exit may have started on a screen above the editor, and "Keep editing" must show the unsaved changes.
+    else if (screenCountAbove > 0) router.dismiss(screenCountAbove);
   });
 
   return function allowExit() {

@@ -16,7 +16,7 @@ export function useNotificationRouting() {
 
     return context.platform.scheduler.subscribe((event) => {
       if (event.request.kind === "alarm") handleAlarmEvent(stores, event);
-      if (event.type === "opened" && !selectIsRinging(stores.ring.getState())) openRequestScreen(event.request);
+      if (event.type === "opened") openRequestScreen(stores, event.request);
     });
   }, [context, stores]);
 }
@@ -34,7 +34,11 @@ function handleAlarmEvent(stores, { type, request, deliveredAtMs }) {
   else if (type === "received" || isRequestCurrent(request, alarm)) startRing(alarm, deliveredAtMs);
 }
 
-function openRequestScreen({ kind, data }) {
+function openRequestScreen(stores, { kind, data }) {
+  if (selectIsRinging(stores.ring.getState())) return;
+
+  // A sheet or dialog is a modal window, which would stay above the new screen.
+  stores.overlays.getState().closeOverlays();
   if (kind === "reminder") router.navigate({ pathname: "/task/[id]", params: { id: data.taskId } });
   else openTab(kind === "timer" ? "/timer" : "/alarms");
 }

@@ -154,14 +154,42 @@ test("tapping a reminder opens its task from a cold start", async () => {
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Essay draft");
 });
 
-test("a reminder tapped during an edit keeps the other task's typed text", async () => {
-  const { platform } = await renderApp({ url: "/task/new", data: DATA });
-  await typeText("Title", "Timeline");
-  await advanceTime(2 * MINUTE_MS);
+describe("a reminder tapped while another task is being edited", () => {
+  async function editTimeline() {
+    const { platform } = await renderApp({ url: "/task/new", data: DATA });
+    await typeText("Title", "Timeline");
+    return platform;
+  }
 
-  act(() => platform.scheduler.tapNotification("reminder:essay"));
-  await flushEffects();
-  await pressButton("Back");
+  async function tapReminder(platform) {
+    await advanceTime(2 * MINUTE_MS);
+    act(() => platform.scheduler.tapNotification("reminder:essay"));
+    await flushEffects();
+  }
 
-  expect(screen.getByLabelText("Title")).toHaveDisplayValue("Timeline");
+  test("keeps the typed text", async () => {
+    await tapReminder(await editTimeline());
+
+    await pressButton("Back");
+
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Timeline");
+  });
+
+  test("closes the sheet of the other task", async () => {
+    const platform = await editTimeline();
+    await pressButton(/^Due/);
+
+    await tapReminder(platform);
+
+    expect(screen.queryByText("Pick date and time", { includeHiddenElements: true })).toBeNull();
+  });
+
+  test("returns to the typed text on Keep editing after Start focus", async () => {
+    await tapReminder(await editTimeline());
+
+    await pressButton("Start focus");
+    await pressButton("Keep editing");
+
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Timeline");
+  });
 });
