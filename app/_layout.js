@@ -8,6 +8,7 @@ import { useClockChanges } from "@/hooks/useClockChanges";
 import { useDailySnapshot } from "@/hooks/useDailySnapshot";
 import { useNativeColorScheme } from "@/hooks/useNativeColorScheme";
 import { useNotificationRouting } from "@/hooks/useNotificationRouting";
+import { useRecoveryOffer } from "@/hooks/useRecovery";
 import { useRingNavigation } from "@/hooks/useRingNavigation";
 import { useTheme } from "@/hooks/useTheme";
 import { useTimeZoneReload } from "@/hooks/useTimeZoneReload";
@@ -23,6 +24,7 @@ export default function RootLayout() {
   useClockChanges();
   useDailySnapshot();
   useNotificationRouting();
+  useRecoveryOffer();
   useRingNavigation();
   useTimeZoneReload();
 

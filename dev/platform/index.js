@@ -1,3 +1,4 @@
+import { CORRUPTION_MESSAGE } from "@/db/connection";
 import { createAlarmPlayer } from "@/platform/alarmPlayer";
 import { createChime } from "@/platform/chime";
 import { createCorePlatform } from "@/platform/core";
@@ -10,29 +11,41 @@ const doNothing = () => {};
 // expo-localization does not report the clock format in a browser.
 const uses24HourClock = !new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions().hour12;
 
-/** searchParams may hold seed (sample or long), permission (undetermined, denied or limited) and database (damaged). */
+/**
+ * searchParams may hold seed (sample or long), permission (undetermined, denied or limited) and database (damaged,
+ * which does not open, or damaged-notes, whose notes cannot be listed).
+ */
 export function createPreviewPlatform(searchParams) {
   const core = createCorePlatform();
-  let isDatabaseDamaged = searchParams.get("database") === "damaged";
+  let databaseFault = searchParams.get("database");
 
   return {
     ...core,
     async openDatabase() {
-      if (isDatabaseDamaged) throw new Error("database disk image is malformed");
+      if (databaseFault === "damaged") throw new Error(CORRUPTION_MESSAGE);
 
       const connection = await core.openDatabase();
       if (searchParams.has("seed")) await seedDatabase(connection, searchParams.get("seed"));
+      if (databaseFault === "damaged-notes") failNoteQueries(connection);
       return connection;
     },
     alarmPlayer: createAlarmPlayer(null),
     chime: createChime(),
     dateTimePicker: { Input: DateTimeInput },
-    files: createPreviewFiles({ onArchiveDatabase: () => (isDatabaseDamaged = false) }),
+    files: createPreviewFiles({ onArchiveDatabase: () => (databaseFault = null) }),
     getDeviceLocale: () => ({ ...core.getDeviceLocale(), uses24HourClock }),
     haptics: { playImpact: doNothing, playSuccess: doNothing },
     keepAwake: { activate: doNothing, deactivate: doNothing },
     runtime: { hasStaleTimeZone: () => false, reload: doNothing },
     scheduler: createPreviewScheduler(searchParams.get("permission") ?? "granted"),
     setColorScheme: doNothing,
+  };
+}
+
+function failNoteQueries(connection) {
+  const getAllAsync = connection.getAllAsync.bind(connection);
+  connection.getAllAsync = async (sql, params) => {
+    if (sql.includes("FROM notes")) throw new Error(CORRUPTION_MESSAGE);
+    return getAllAsync(sql, params);
   };
 }

@@ -3,6 +3,7 @@ import { createCategoriesStore } from "./categories.store";
 import { createNotificationsStore } from "./notifications.store";
 import { createOverlaysStore } from "./overlays.store";
 import { createProgressStore } from "./progress.store";
+import { createRecoveryStore } from "./recovery.store";
 import { createRingStore } from "./ring.store";
 import { createSettingsStore } from "./settings.store";
 import { createSnackbarsStore } from "./snackbars.store";
@@ -20,6 +21,7 @@ export async function createStores(context) {
     alarms: await createAlarmsStore(context),
     ring: createRingStore(context),
     notifications: await createNotificationsStore(context),
+    recovery: createRecoveryStore(context),
     overlays: createOverlaysStore(),
     snackbars: createSnackbarsStore(),
   };

@@ -49,6 +49,16 @@ export function createSqliteDevice() {
         database = previousDatabase;
       };
     },
+    /** Points a table at the root page of one of its indexes, so that SQLite reports corruption when it reads a row. */
+    corruptTable(tableName) {
+      database.exec("PRAGMA writable_schema = ON");
+      database.run(
+        `UPDATE sqlite_schema SET rootpage = (SELECT rootpage FROM sqlite_schema WHERE type = 'index' AND tbl_name = ?1)
+         WHERE name = ?1`,
+        [tableName],
+      );
+      database.exec("PRAGMA writable_schema = RESET");
+    },
     /** Makes each statement whose SQL satisfies predicate fail. */
     failStatements(predicate) {
       shouldFail = predicate;

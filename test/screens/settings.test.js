@@ -1,6 +1,6 @@
 import { screen } from "expo-router/testing-library";
 import minimalBackup from "../fixtures/minimal-backup.json";
-import { buildTask } from "../helpers/builders";
+import { buildNote, buildTask } from "../helpers/builders";
 import { INJECTED_FAILURE_MESSAGE } from "../helpers/constants";
 import { advanceTime, pressButton, pressControl, renderApp, typeText } from "../helpers/renderApp";
 
@@ -179,5 +179,45 @@ describe("a damaged database", () => {
 
     expect(screen.getByText("It's empty.")).toBeOnTheScreen();
     expect(platform.files.archiveDatabase).not.toHaveBeenCalled();
+  });
+});
+
+describe("a database that opens with a corrupt table", () => {
+  // The failed import logs SQLite's own error.
+  beforeEach(() => jest.spyOn(console, "warn").mockImplementation(() => {}));
+  afterEach(() => console.warn.mockRestore());
+
+  async function importIntoCorruptDatabase() {
+    const app = await renderImportSheet({ data: { notes: [buildNote()] } });
+    app.platform.sqlite.corruptTable("notes");
+    await pressButton(/Replace all/);
+    return app;
+  }
+
+  test("offers the recovery, which restores a backup file", async () => {
+    const app = await importIntoCorruptDatabase();
+
+    await pressButton("Restore your data");
+    await pressButton("Choose a backup file");
+    await pressButton("Restore");
+
+    expect(await app.readCollection("tasks")).toMatchObject([{ title: "Essay draft" }]);
+  });
+
+  test("opens again when the recovery is closed", async () => {
+    await importIntoCorruptDatabase();
+    await pressButton("Restore your data");
+
+    await pressButton("Back");
+
+    expect(screen.getByRole("heading", { name: "Settings" })).toBeOnTheScreen();
+  });
+
+  test("keeps the offer in Settings and the import sheet after Not now", async () => {
+    await importIntoCorruptDatabase();
+
+    await pressButton("Not now");
+
+    expect(screen.getAllByRole("button", { name: "Restore your data" })).toHaveLength(2);
   });
 });

@@ -66,3 +66,20 @@ test("damaged database", async ({ page, t, openApp, captureScreen }) => {
   await pickBackup(page, t("backup.recovery.chooseFile"), minimalBackup);
   await captureScreen("recovery-summary");
 });
+
+test("damaged notes", async ({ page, t, openApp, captureScreen }) => {
+  await openApp("/notes", { hasSampleData: true, database: "damaged-notes" });
+  await captureScreen("recovery-offer");
+  await pressButton(page, t("common.notNow"));
+  await captureScreen("notes-load-error");
+  await pressButton(page, t("settings.title"));
+  await captureScreen("recovery-notice");
+
+  // The daily snapshot follows the start by 5 s.
+  await page.clock.fastForward(5000);
+  await pressButton(page, t("backup.snapshots.title"));
+  await pressButton(page, t("backup.snapshots.kinds.daily"));
+  await captureScreen("recovery-sheet");
+  await pressButton(page, t("backup.recovery.title"));
+  await captureScreen("recovery-snapshots");
+});

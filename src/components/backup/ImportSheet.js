@@ -5,7 +5,9 @@ import { Text } from "@/components/ui/Text";
 import { useAppStore, useServiceContext } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
 import { useNotificationPrompt } from "@/hooks/useNotificationPrompt";
+import { useRecovery } from "@/hooks/useRecovery";
 import { importBackup } from "@/services/import.service";
+import { CorruptionNotice } from "./CorruptionNotice";
 import { ImportStep } from "./ImportStep";
 
 const MODES = [
@@ -19,6 +21,7 @@ export function ImportSheet({ title, flow }) {
   const context = useServiceContext();
   const showSnackbar = useAppStore("snackbars", (state) => state.showSnackbar);
   const promptForNotifications = useNotificationPrompt();
+  const { isCorrupt } = useRecovery();
 
   async function handleImport(mode) {
     const { alarms, tasks } = flow.backup.collections;
@@ -30,6 +33,15 @@ export function ImportSheet({ title, flow }) {
     // A new phone has not been asked for the permission yet.
     if (alarms.some((alarm) => alarm.enabled)) await promptForNotifications("alarm");
     else if (tasks.some((task) => task.reminderOffsetMin !== null)) await promptForNotifications("reminder");
+  }
+
+  // An import first saves a snapshot, which a corrupt database cannot provide.
+  if (isCorrupt) {
+    return (
+      <BottomSheet title={title} onClose={flow.closeImport}>
+        <CorruptionNotice />
+      </BottomSheet>
+    );
   }
 
   return (

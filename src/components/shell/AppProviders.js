@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { RecoveryScreen } from "@/components/backup/RecoveryScreen";
 import { AppContext, useSettings } from "@/hooks/useApp";
 import { useAppStartup } from "@/hooks/useAppStartup";
 import { AppearanceProvider } from "./AppearanceProvider";
@@ -10,7 +11,7 @@ import { LocaleProvider } from "./LocaleProvider";
 import { StartupErrorScreen } from "./StartupErrorScreen";
 
 export function AppProviders({ platform, children }) {
-  const { appearance, app, error, retryStartup } = useAppStartup(platform);
+  const { appearance, app, error, isRecovering, retryStartup } = useAppStartup(platform);
 
   useEffect(() => {
     if (app || error) hideSplashScreen();
@@ -25,10 +26,13 @@ export function AppProviders({ platform, children }) {
               <SettingsProviders platform={platform}>{children}</SettingsProviders>
             </AppContext>
           )}
-          {error && (
+          {(error || isRecovering) && (
             <AppearanceProvider theme={appearance.theme} accent={appearance.accent}>
               <LocaleProvider platform={platform} language="system">
-                <StartupErrorScreen platform={platform} error={error} onRetry={retryStartup} />
+                {error && <StartupErrorScreen platform={platform} error={error} onRetry={retryStartup} />}
+                {isRecovering && (
+                  <RecoveryScreen platform={platform} onRecovered={retryStartup} onClose={retryStartup} />
+                )}
               </LocaleProvider>
             </AppearanceProvider>
           )}
