@@ -63,6 +63,7 @@ describe.each(
       "open class NotificationsService : BroadcastReceiver()",
       "open fun onSetupScheduledNotifications(context: Context, intent: Intent)",
       "fun present(context: Context, notification: Notification, behavior: NotificationBehaviorRecord? = null,",
+      "fun receive(context: Context, notification: Notification, receiver: ResultReceiver? = null)",
       "fun createNotificationTrigger(context: Context, identifier: String): PendingIntent",
       "fun createNotificationResponseIntent(context: Context, notification: Notification, action: NotificationAction)",
       // The delegates block on the main thread, which would deadlock if the receiver ran on it.
