@@ -1,5 +1,5 @@
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { createRequestScheduler, parseNativeRequest } from "./nativeRequests";
 import { subscribeToEvents } from "./notificationEvents";
 import { createPermissions } from "./notificationPermissions";
@@ -9,7 +9,12 @@ import { createPermissions } from "./notificationPermissions";
  * modules/alarm-ring on Android, and null on iOS.
  */
 export function createScheduler(alarmRing) {
-  Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
+  let hasSubscriber = false;
+  // An error screen has no subscriber, and under Control Center iOS is "inactive" and the app plays nothing.
+  const canAppAlert = () => hasSubscriber && AppState.currentState === "active";
+  Notifications.setNotificationHandler({
+    handleNotification: async (notification) => getForegroundBehavior(notification, canAppAlert()),
+  });
 
   return {
     ...createPermissions(alarmRing),
@@ -22,13 +27,20 @@ export function createScheduler(alarmRing) {
     cancel: Notifications.cancelScheduledNotificationAsync,
     /** Removes an alarm's delivered notifications. On Android it also ends the app's stay over the lock screen. */
     stopRinging: (alarmId) => (alarmRing ? alarmRing.stopRinging(alarmId) : dismissNotifications(alarmId)),
-    subscribe: (listener) => subscribeToEvents(alarmRing, listener),
+    subscribe(listener) {
+      const unsubscribe = subscribeToEvents(alarmRing, listener);
+      hasSubscriber = true;
+      return () => {
+        hasSubscriber = false;
+        unsubscribe();
+      };
+    },
   };
 }
 
-async function getForegroundBehavior(notification) {
-  // In the foreground, the app itself announces a phase end and rings an alarm.
-  const isVisible = !["timer", "alarm"].includes(parseNativeRequest(notification.request).kind);
+/** Hides the notification of a phase end or an alarm when the app itself can chime or ring. */
+function getForegroundBehavior(notification, canAppAlert) {
+  const isVisible = !canAppAlert || !["timer", "alarm"].includes(parseNativeRequest(notification.request).kind);
   return { shouldShowBanner: isVisible, shouldShowList: isVisible, shouldPlaySound: isVisible, shouldSetBadge: false };
 }
 

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as Linking from "expo-linking";
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { createLocale } from "@/i18n";
 import { createScheduler } from "@/platform/scheduler";
 
@@ -14,8 +14,8 @@ jest.mock("expo-notifications", () => ({
   ...jest.requireActual("expo-notifications/build/NotificationChannelManager.types"),
   ...jest.requireActual("expo-notifications/build/Notifications.types"),
   DEFAULT_ACTION_IDENTIFIER: "expo.modules.notifications.actions.DEFAULT",
-  addNotificationReceivedListener: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(),
+  addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissNotificationAsync: jest.fn(),
@@ -54,10 +54,11 @@ let scheduler;
 beforeEach(async () => {
   jest.clearAllMocks();
   await AsyncStorage.clear();
+  AppState.currentState = "active";
   alarmRing = Platform.select({
     ios: null,
     android: {
-      addListener: jest.fn(),
+      addListener: jest.fn(() => ({ remove: jest.fn() })),
       canScheduleExactAlarms: () => false,
       canUseFullScreenIntent: () => true,
       getRingingAlarms: jest.fn(() => []),
@@ -76,6 +77,11 @@ function toNativeRequest(request) {
 async function scheduleRequest(request) {
   await scheduler.schedule(request, t);
   return Notifications.scheduleNotificationAsync.mock.lastCall[0];
+}
+
+function getForegroundBehavior(kind) {
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  return handleNotification({ request: toNativeRequest({ ...REMINDER, kind }) });
 }
 
 function collectEvents() {
@@ -171,11 +177,25 @@ test.each([
   ["timer", false],
   ["reminder", true],
 ])("in the foreground, shouldShowBanner for kind %s is %s", async (kind, expected) => {
-  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  scheduler.subscribe(jest.fn());
 
-  const behavior = await handleNotification({ request: toNativeRequest({ ...REMINDER, kind }) });
+  expect(await getForegroundBehavior(kind)).toMatchObject({ shouldShowBanner: expected, shouldPlaySound: expected });
+});
 
-  expect(behavior).toMatchObject({ shouldShowBanner: expected, shouldPlaySound: expected });
+test.each(["alarm", "timer"])("while the app is inactive, a notification of kind %s shows and sounds", async (kind) => {
+  scheduler.subscribe(jest.fn());
+
+  AppState.currentState = "inactive";
+
+  expect(await getForegroundBehavior(kind)).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
+});
+
+test("with no subscriber to ring it, an alarm's notification shows and sounds in the foreground", async () => {
+  const unsubscribe = scheduler.subscribe(jest.fn());
+
+  unsubscribe();
+
+  expect(await getForegroundBehavior("alarm")).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
 });
 
 test.each([
