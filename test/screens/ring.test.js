@@ -9,6 +9,7 @@ import {
   flushEffects,
   mountApp,
   pressButton,
+  pressControl,
   renderApp,
   setForeground,
   typeText,
@@ -143,6 +144,16 @@ test("an alarm over an editor closes its sheet and keeps its unsaved text", asyn
 
   expect(screen.queryByRole("radio")).toBeNull();
   expect(screen.getByLabelText("Label")).toHaveDisplayValue("Seminar");
+});
+
+test("an alarm replaces a sound preview", async () => {
+  const { platform } = await renderDueAlarm("/alarm/new");
+  await pressButton(/Sound/);
+  await pressControl("radio", /Marimba/);
+
+  await advanceMinutes(1);
+
+  expect(platform.alarmPlayer.getPlayback()).toEqual({ sound: "chime", vibrate: true });
 });
 
 test("a sheet with unsaved text is hidden during a ring and comes back with it", async () => {
