@@ -104,6 +104,12 @@ test("a failed sync shows a notice until Retry succeeds", async () => {
   expect(screen.queryByText("Some alarms or reminders may not ring")).toBeNull();
 });
 
+test("only iOS warns that silent mode mutes alarms", async () => {
+  await renderAlarms();
+
+  expect(screen.queryAllByText(/^Silent mode mutes alarms/)).toHaveLength(Platform.select({ ios: 1, android: 0 }));
+});
+
 test("a failed save shows an error and keeps the label", async () => {
   const { platform } = await renderApp({ url: "/alarm/new" });
   await typeText("Label", "Exam");
