@@ -17,6 +17,7 @@ export function createPreviewScheduler(permission) {
       setPermission("granted");
       document.dispatchEvent(new Event("visibilitychange"));
     },
+    dismissAll: async () => {},
     stopRinging: async () => {},
     subscribe: events.subscribe,
   };

@@ -25,6 +25,7 @@ export function createScheduler(alarmRing) {
     listScheduled: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(parseNativeRequest),
     schedule: createRequestScheduler(),
     cancel: Notifications.cancelScheduledNotificationAsync,
+    dismissAll: Notifications.dismissAllNotificationsAsync,
     /** Removes an alarm's delivered notifications. On Android it also ends the app's stay over the lock screen. */
     stopRinging: (alarmId) => (alarmRing ? alarmRing.stopRinging(alarmId) : dismissNotifications(alarmId)),
     subscribe(listener) {

@@ -8,4 +8,6 @@ export async function eraseAllData(context) {
   // Files go first, because VACUUM needs free disk space.
   await context.platform.files.deleteAllFiles();
   await compactDatabase(context.db);
+  // Delivered notifications show task titles and alarm labels.
+  await context.platform.scheduler.dismissAll();
 }

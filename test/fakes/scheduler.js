@@ -50,6 +50,9 @@ export function createFakeScheduler({ appState, ...options }) {
     listScheduled: jest.fn(scheduler.listScheduled),
     schedule: jest.fn(scheduler.schedule),
     cancel: jest.fn(scheduler.cancel),
+    async dismissAll() {
+      notifications = [];
+    },
     stopRinging: async (alarmId) => removeNotifications(alarmId),
     subscribe(listener) {
       listeners.add(listener);

@@ -18,6 +18,7 @@ jest.mock("expo-notifications", () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -170,6 +171,18 @@ test("listScheduled returns a request as it was scheduled", async () => {
   Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([await scheduleRequest(ALARM)]);
 
   expect(await scheduler.listScheduled()).toEqual([ALARM]);
+});
+
+test("cancel passes its identifier to expo-notifications", async () => {
+  await scheduler.cancel("alarm:a:mon");
+
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith("alarm:a:mon");
+});
+
+test("dismissAll dismisses every delivered notification", async () => {
+  await scheduler.dismissAll();
+
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import { EVERY_DAY } from "@/domain/alarms";
 import { MINUTE_MS } from "@/domain/time";
 import { listAlarms, setAlarmEnabled } from "@/services/alarms.service";
+import { eraseAllData } from "@/services/erase.service";
 import { syncNotifications } from "@/services/notifications.service";
 import { scheduleSnooze } from "@/services/ring.service";
 import { deleteTask, setTaskEstimate } from "@/services/tasks.service";
@@ -16,6 +17,16 @@ import { buildAlarm, buildTask } from "../helpers/builders";
 import { createTestContext } from "../helpers/testContext";
 
 const buildReminderTask = (fields) => buildTask({ dueAt: "2027-01-14T09:00:00.000Z", reminderOffsetMin: 0, ...fields });
+
+test("eraseAllData removes a delivered reminder from the notification shade", async () => {
+  const context = await createSyncedContext({ tasks: [buildReminderTask({ id: "essay" })] });
+  await advanceTo("2027-01-14T10:02");
+  expect(context.platform.scheduler.listPresentedIdentifiers()).toEqual(["reminder:essay"]);
+
+  await eraseAllData(context);
+
+  expect(context.platform.scheduler.listPresentedIdentifiers()).toEqual([]);
+});
 
 describe("a request that is due at 10:00 but delivered at 10:10", () => {
   async function createLateContext(data) {
