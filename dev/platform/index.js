@@ -12,8 +12,8 @@ const doNothing = () => {};
 const uses24HourClock = !new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions().hour12;
 
 /**
- * searchParams may hold seed (sample or long), permission (undetermined, denied or limited) and database (damaged,
- * which does not open, or damaged-notes, whose notes cannot be listed).
+ * searchParams may hold seed (sample or long), permission (undetermined, denied or limited), scheduler (ios or
+ * failing) and database (damaged, which does not open, or damaged-notes, whose notes cannot be listed).
  */
 export function createPreviewPlatform(searchParams) {
   const core = createCorePlatform();
@@ -37,7 +37,7 @@ export function createPreviewPlatform(searchParams) {
     haptics: { playImpact: doNothing, playSuccess: doNothing },
     keepAwake: { activate: doNothing, deactivate: doNothing },
     runtime: { hasStaleTimeZone: () => false, reload: doNothing },
-    scheduler: createPreviewScheduler(searchParams.get("permission") ?? "granted"),
+    scheduler: createPreviewScheduler(searchParams.get("permission") ?? "granted", searchParams.get("scheduler")),
     setColorScheme: doNothing,
   };
 }

@@ -51,6 +51,9 @@ test("empty list and new alarm", async ({ page, t, openApp, captureScreen }) => 
   await captureScreen("alarms-new");
 
   await clickButton(page, t("common.save"));
+  await page.getByRole("alertdialog").waitFor();
+  await captureScreen("alarms-permission-prompt");
+
   await clickButton(page, t("common.notNow"));
   await captureScreen("alarms-undetermined");
 });
@@ -61,6 +64,18 @@ for (const permission of ["denied", "limited"]) {
     await captureScreen(`alarms-${permission}`);
   });
 }
+
+for (const scheduler of ["ios", "failing"]) {
+  test(`${scheduler} scheduler`, async ({ openApp, captureScreen }) => {
+    await openApp("/alarms", { hasSampleData: true, scheduler });
+    await captureScreen(`alarms-${scheduler}`);
+  });
+}
+
+test("ring screen with no alarm", async ({ openApp, captureScreen }) => {
+  await openApp("/ring");
+  await captureScreen("alarms-ring-idle");
+});
 
 test("deleted alarm", async ({ openApp, captureScreen }) => {
   await openApp("/alarm/missing");
