@@ -36,9 +36,15 @@ export async function commitChange(context, topics, write) {
 }
 
 /**
- * Reloads the stores and queries that watch these topics, and updates the scheduled notifications. A scope of
- * { savedTask } holds the list row of the only task that changed.
+ * Like commitChange, but resolves on commit, while the reloads and the notification sync still run. write returns the
+ * scope of the change, such as { savedTask }, from which a store can update without a query.
  */
+export async function commitScopedChange(context, topics, write) {
+  const scope = await context.db.runTransaction(write);
+  publishChange(context, topics, scope);
+}
+
+/** Reloads the stores and queries that watch these topics, and updates the scheduled notifications. */
 export async function publishChange(context, topics, scope) {
   await Promise.all([
     context.changes.emit(topics, scope),

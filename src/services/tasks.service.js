@@ -11,7 +11,7 @@ import {
 import { applyTaskChanges, buildNewTask, compareTasks, listChangedSubtasks } from "@/domain/tasks";
 import { toTimestamp } from "@/domain/time";
 import { findOrCreateCategories } from "./categories.service";
-import { commitChange, publishChange } from "./changes.service";
+import { commitChange, commitScopedChange } from "./changes.service";
 
 /** Deleting a task also unlinks the rows of these topics. */
 export const DELETE_TOPICS = ["tasks", "sessions", "alarms", "notes", "timer"];
@@ -48,11 +48,11 @@ export async function getTaskDetail({ db }, { taskId }) {
 /**
  * Updates the task with this id, or creates it, so saving one draft twice stores one task. subtasks, if given, is the
  * whole list as [{ id, title, done }]. categoryName, if given, replaces categoryId and may name a new category.
- *
- * It resolves on commit, so that the editor closes while the stores reload and the notifications sync.
  */
-export async function saveTask(context, { id, subtasks, categoryName, ...fields }) {
-  const savedTask = await context.db.runTransaction(async (tx) => {
+export function saveTask(context, { id, subtasks, categoryName, ...fields }) {
+  const topics = categoryName ? ["tasks", "categories"] : ["tasks"];
+
+  return commitScopedChange(context, topics, async (tx) => {
     const nowMs = Date.now();
     const storedTask = await selectRow(tx, tasksTable, id);
     const storedSubtasks = storedTask ? await selectSubtasks(tx, id) : [];
@@ -63,9 +63,8 @@ export async function saveTask(context, { id, subtasks, categoryName, ...fields 
 
     await upsertRows(tx, tasksTable, [{ ...task, categoryId }]);
     if (subtasks) await replaceSubtasks(tx, { taskId: id, drafts: subtasks, storedSubtasks, nowMs });
-    return selectTaskSummary(tx, id);
+    return { savedTask: await selectTaskSummary(tx, id) };
   });
-  publishChange(context, categoryName ? ["tasks", "categories"] : ["tasks"], { savedTask });
 }
 
 /** Does nothing for a task that has been deleted. */
