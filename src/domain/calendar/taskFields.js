@@ -1,14 +1,15 @@
 import { MAX_LENGTH } from "../limits";
+import { truncateEnd, truncateMiddle } from "../truncation";
 
 /** Course names often differ only at the end, as in "… Chemistry I" and "… Chemistry II". */
 const COURSE_SUFFIX_LENGTH = 10;
 
 export function toTaskTitle(eventTitle) {
-  return truncateText(eventTitle, MAX_LENGTH.taskTitle);
+  return truncateEnd(eventTitle, MAX_LENGTH.taskTitle);
 }
 
 export function toTaskNotes({ title, description }) {
-  return truncateText(prependLongTitle(title, description), MAX_LENGTH.taskNotes);
+  return truncateEnd(prependLongTitle(title, description), MAX_LENGTH.taskNotes);
 }
 
 /** Replaces the long title at the start of notes. The student's own text is never cut to make room for it. */
@@ -19,7 +20,7 @@ export function replaceTitleInNotes(notes, previousTitle, title) {
 }
 
 export function toCategoryName(course) {
-  return truncateText(course, MAX_LENGTH.categoryName, COURSE_SUFFIX_LENGTH);
+  return truncateMiddle(course, MAX_LENGTH.categoryName, COURSE_SUFFIX_LENGTH);
 }
 
 function isLongTitle(title) {
@@ -28,13 +29,4 @@ function isLongTitle(title) {
 
 function prependLongTitle(title, text) {
   return isLongTitle(title) ? `${title}\n\n${text}`.trimEnd() : text;
-}
-
-/** Shortens text to maxLength with an ellipsis before its last suffixLength characters, splitting no surrogate pair. */
-function truncateText(text, maxLength, suffixLength = 0) {
-  if (text.length <= maxLength) return text;
-
-  const prefix = text.slice(0, maxLength - suffixLength - 1).replace(/[\uD800-\uDBFF]$/, "");
-  const suffix = text.slice(text.length - suffixLength).replace(/^[\uDC00-\uDFFF]/, "");
-  return `${prefix.trimEnd()}…${suffix}`;
 }
