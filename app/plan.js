@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useMemo } from "react";
 import { PlanList } from "@/components/plan/PlanList";
+import { ImportCalendarButton } from "@/components/tasks/ImportCalendarButton";
 import { Button } from "@/components/ui/Button";
 import { EmptyView } from "@/components/ui/EmptyView";
 import { LoadError } from "@/components/ui/LoadError";
@@ -38,7 +39,7 @@ function PlanContent() {
   return (
     <EmptyView icon="calendar" title={t("plan.empty.title")} message={t("plan.empty.message")}>
       <Button icon="add" label={t("tasks.add")} onPress={() => router.navigate("/task/new")} />
-      <Button variant="plain" label={t("calendar.title")} onPress={() => router.navigate("/calendar-import")} />
+      <ImportCalendarButton />
     </EmptyView>
   );
 }

@@ -11,3 +11,7 @@ export function openTab(href) {
   if (router.canDismiss()) router.dismissTo(href);
   else router.navigate(href);
 }
+
+export function openTask(taskId) {
+  router.navigate({ pathname: "/task/[id]", params: { id: taskId } });
+}

@@ -1,10 +1,9 @@
-import { router } from "expo-router";
 import { useContext, useEffect } from "react";
 import { isRequestCurrent } from "@/domain/alarmRequests";
 import { RING_TIMEOUT_MS } from "@/domain/alarms";
 import { syncNotifications } from "@/services/notifications.service";
 import { selectIsRinging } from "@/store/ring.store";
-import { openTab } from "./navigation";
+import { openTab, openTask } from "./navigation";
 import { AppContext } from "./useApp";
 
 /** Schedules every notification again at start, and acts on the scheduler's events. */
@@ -39,6 +38,6 @@ function openRequestScreen(stores, { kind, data }) {
 
   // A sheet or dialog is a modal window, which would stay above the new screen.
   stores.overlays.getState().closeOverlays();
-  if (kind === "reminder") router.navigate({ pathname: "/task/[id]", params: { id: data.taskId } });
+  if (kind === "reminder") openTask(data.taskId);
   else openTab(kind === "timer" ? "/timer" : "/alarms");
 }

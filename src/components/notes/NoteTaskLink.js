@@ -1,10 +1,10 @@
-import { router, useNavigation } from "expo-router";
+import { useNavigation } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { TaskPickerSheet } from "@/components/tasks/TaskPickerSheet";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
-import { closeScreen } from "@/hooks/navigation";
+import { closeScreen, openTask } from "@/hooks/navigation";
 import { useLocale } from "@/hooks/useLocale";
 import { useServiceQuery } from "@/hooks/useServiceQuery";
 import { getTaskSummary } from "@/services/tasks.service";
@@ -23,7 +23,7 @@ export function NoteTaskLink({ taskId, onChange }) {
     // A note opened from its task returns to that editor, which may hold unsaved changes.
     const previousRoute = navigation.getState().routes.at(-2);
     if (previousRoute?.params?.id === task.id) closeScreen();
-    else router.navigate({ pathname: "/task/[id]", params: { id: task.id } });
+    else openTask(task.id);
   }
 
   return (

@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { PriorityBar } from "@/components/tasks/PriorityBar";
 import { RowGroupItem } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { openTask } from "@/hooks/navigation";
 import { useTheme } from "@/hooks/useTheme";
 
 /**
@@ -18,10 +18,7 @@ export function PlanRowFrame({ task, isFirst, isLast, value, action, footer, chi
     <RowGroupItem isFirst={isFirst} isLast={isLast}>
       <PriorityBar priority={task.priority} />
       <View style={styles.row}>
-        <Touchable
-          style={styles.content}
-          onPress={() => router.navigate({ pathname: "/task/[id]", params: { id: task.id } })}
-        >
+        <Touchable style={styles.content} onPress={() => openTask(task.id)}>
           <View style={styles.labels}>
             <View style={styles.heading}>
               {task.priority === "urgent" && (

@@ -1,9 +1,9 @@
-import { router } from "expo-router";
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { RowGroupItem } from "@/components/ui/Card";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { SwipeRow } from "@/components/ui/SwipeRow";
+import { openTask } from "@/hooks/navigation";
 import { useLocale } from "@/hooks/useLocale";
 import { ANIMATION_MS } from "@/theme/metrics";
 import { PriorityBar } from "./PriorityBar";
@@ -49,7 +49,7 @@ export const TaskRow = memo(function TaskRowContent({ task, isFirst, isLast, isO
             todayMs={todayMs}
             accessibilityActions={Object.entries(actions).map(([name, { label }]) => ({ name, label }))}
             onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName].onTrigger()}
-            onPress={() => router.navigate({ pathname: "/task/[id]", params: { id: task.id } })}
+            onPress={() => openTask(task.id)}
           />
         </View>
       </SwipeRow>

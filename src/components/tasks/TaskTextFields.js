@@ -48,7 +48,6 @@ export function TaskTextFields({ draft, isNew, titleError, nowMs }) {
 
 const styles = StyleSheet.create({
   title: { minHeight: TOUCH_TARGET, paddingHorizontal: 4, paddingTop: 10, paddingBottom: 4, fontSize: 26 },
-  hint: { paddingHorizontal: 4, paddingBottom: 12 },
   // A long description scrolls, so that the other fields stay in reach. maxHeight cuts a line in half to show that.
   description: {
     minHeight: 32,

@@ -1,9 +1,9 @@
-import { router } from "expo-router";
 import { useState } from "react";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
 import { TextField } from "@/components/ui/TextField";
 import { MAX_LENGTH } from "@/domain/limits";
+import { openTask } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useAppStore } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
@@ -36,7 +36,7 @@ export function TodoEditorSheet({ todo, onClose }) {
 
     onClose();
     showSnackbar({ message: t("notes.todos.converted") });
-    router.navigate({ pathname: "/task/[id]", params: { id: taskId } });
+    openTask(taskId);
   }
 
   async function handleDelete() {
