@@ -1,7 +1,6 @@
 import { isSameYear } from "date-fns/isSameYear";
 import { EVERY_DAY, getNextRingMs } from "@/domain/alarms";
 import { MINUTE_MS } from "@/domain/time";
-import { hasWeekday, listWeekdays } from "@/domain/weekdays";
 import { useSettings } from "./useApp";
 import { useLocale } from "./useLocale";
 
@@ -9,17 +8,14 @@ const DAY_MIN = 24 * 60;
 
 /** Returns the formatters that the Alarms tab and the alarm editor share. */
 export function useAlarmText() {
-  const { t, formatDate, formatDuration, formatWeekday } = useLocale();
+  const { t, formatDate, formatDuration, formatWeekdays } = useLocale();
   const { weekStart } = useSettings();
 
   /** Returns "Once", "Every day" or "Mon Wed Fri". */
   function formatRepeatDays(repeatDays) {
     if (repeatDays === 0) return t("alarms.once");
     if (repeatDays === EVERY_DAY) return t("alarms.everyDay");
-    return listWeekdays(weekStart)
-      .filter((weekdayIndex) => hasWeekday(repeatDays, weekdayIndex))
-      .map((weekdayIndex) => formatWeekday(weekdayIndex, "weekdayShort"))
-      .join(" ");
+    return formatWeekdays(repeatDays, weekStart);
   }
 
   /** Returns "5 h 19 min" within a day, and "3 days 22 h" beyond. */

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { isSameYear } from "date-fns/isSameYear";
 import { padTwoDigits, toWholeMinutes } from "@/domain/time";
+import { hasWeekday, listWeekdays } from "@/domain/weekdays";
 
 const DATE_STYLES = {
   weekdayNarrow: { weekday: "narrow" },
@@ -47,6 +48,14 @@ export function createFormatters({ t, languageTag, uses24HourClock }) {
     return formatDate(new Date(2024, 0, 1 + weekdayIndex, 12), style);
   }
 
+  /** Returns "Mon Wed Fri" for a repeatDays mask. */
+  function formatWeekdays(repeatDays, weekStart) {
+    return listWeekdays(weekStart)
+      .filter((weekdayIndex) => hasWeekday(repeatDays, weekdayIndex))
+      .map((weekdayIndex) => formatWeekday(weekdayIndex, "weekdayShort"))
+      .join(" ");
+  }
+
   /** Returns { digits: "5:00", period: "PM" }. period is null on a 24-hour clock. */
   function formatTimeParts(instant) {
     const date = new Date(instant);
@@ -91,6 +100,12 @@ export function createFormatters({ t, languageTag, uses24HourClock }) {
     return t("common.minutes", { minutes });
   }
 
+  /** Returns "75 of 240 min", or "75 min" for a task with no estimate. */
+  function formatTaskProgress({ loggedSec, estimateMin }) {
+    const loggedMin = toWholeMinutes(loggedSec);
+    return estimateMin === null ? formatMinutes(loggedMin) : t("tasks.estimate.progress", { loggedMin, estimateMin });
+  }
+
   /** Returns "45 min", "2 h" or "2 h 10 min". */
   function formatDuration(totalMinutes) {
     const hours = Math.floor(totalMinutes / 60);
@@ -117,8 +132,10 @@ export function createFormatters({ t, languageTag, uses24HourClock }) {
     formatNumber,
     formatShortDay,
     formatStudyTime,
+    formatTaskProgress,
     formatTime,
     formatTimeParts,
     formatWeekday,
+    formatWeekdays,
   };
 }

@@ -11,10 +11,9 @@ const REMAINING_MIN_OPTIONS = [30, 60, 120, 240];
 
 /** Asks how much work is left on a task. onEstimate receives the task and the chosen minutes. */
 export const EstimateRow = memo(function EstimateRow({ task, isFirst, isLast, nowMs, onEstimate }) {
-  const { t, formatDuration } = useLocale();
+  const { t, formatDuration, formatTaskProgress } = useLocale();
   const loggedMin = toWholeMinutes(task.loggedSec);
-  const progressKey = task.estimateMin === null ? "plan.estimates.logged" : "plan.estimates.loggedOfEstimate";
-  const progress = loggedMin > 0 ? t(progressKey, { loggedMin, estimateMin: task.estimateMin }) : null;
+  const progress = task.estimateMin === null ? t("plan.estimates.logged", { loggedMin }) : formatTaskProgress(task);
 
   const options = (
     <View style={styles.options}>
@@ -33,7 +32,7 @@ export const EstimateRow = memo(function EstimateRow({ task, isFirst, isLast, no
   return (
     <PlanRowFrame task={task} isFirst={isFirst} isLast={isLast} footer={options}>
       <CategoryTag categoryId={task.categoryId} />
-      <DueDetail prefix={progress} dueAt={task.dueAt} nowMs={nowMs} />
+      <DueDetail prefix={loggedMin > 0 ? progress : null} dueAt={task.dueAt} nowMs={nowMs} />
     </PlanRowFrame>
   );
 });

@@ -5,8 +5,6 @@ import { RowGroup } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
 import { ListRow } from "@/components/ui/ListRow";
 import { Tag } from "@/components/ui/Tag";
-import { toWholeMinutes } from "@/domain/time";
-import { hasWeekday, listWeekdays } from "@/domain/weekdays";
 import { useAppStore, useSettings } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
 import { CARD_GAP } from "@/theme/metrics";
@@ -26,7 +24,7 @@ const SHEETS = {
 
 /** The fields that are edited in a sheet. Repeat and Estimate take a row only once they have a value. */
 export function TaskFieldRows({ fields, task, nowMs, onChange }) {
-  const { t, formatDateTime, formatWeekday } = useLocale();
+  const { t, formatDateTime, formatTaskProgress, formatWeekdays } = useLocale();
   const { weekStart } = useSettings();
   const { categoryId, categoryName, dueAt, reminderOffsetMin, repeatRule, repeatDays, estimateMin } = fields;
   const category = useAppStore("categories", (state) =>
@@ -45,11 +43,8 @@ export function TaskFieldRows({ fields, task, nowMs, onChange }) {
   }
 
   function formatRepeat() {
-    if (repeatRule !== "weekly" || repeatDays === 0) return t(`tasks.repeat.${repeatRule}`);
-    return listWeekdays(weekStart)
-      .filter((weekdayIndex) => hasWeekday(repeatDays, weekdayIndex))
-      .map((weekdayIndex) => formatWeekday(weekdayIndex, "weekdayShort"))
-      .join(" ");
+    const hasWeekdays = repeatRule === "weekly" && repeatDays !== 0;
+    return hasWeekdays ? formatWeekdays(repeatDays, weekStart) : t(`tasks.repeat.${repeatRule}`);
   }
 
   return (
@@ -73,7 +68,7 @@ export function TaskFieldRows({ fields, task, nowMs, onChange }) {
         {estimateMin !== null && (
           <ListRow
             {...getControlProps("estimate", "hourglass-outline")}
-            value={t("tasks.estimate.progress", { loggedMin: toWholeMinutes(task.loggedSec), estimateMin })}
+            value={formatTaskProgress({ loggedSec: task.loggedSec, estimateMin })}
           />
         )}
       </RowGroup>

@@ -75,8 +75,9 @@ function formatRowDate(instant, todayMs, { formatShortDay, formatTime }) {
 }
 
 /** Returns [{ icon, text, label }]. label, if present, is what a screen reader says instead of text. */
-function listDetails({ subtaskCount, doneSubtaskCount, loggedSec, estimateMin, repeatRule }, { t, formatMinutes }) {
-  const loggedMin = toWholeMinutes(loggedSec);
+function listDetails(task, { t, formatTaskProgress }) {
+  const { subtaskCount, doneSubtaskCount, loggedSec, estimateMin, repeatRule } = task;
+  const hasProgress = toWholeMinutes(loggedSec) > 0 || estimateMin !== null;
 
   return [
     subtaskCount > 0 && {
@@ -84,10 +85,7 @@ function listDetails({ subtaskCount, doneSubtaskCount, loggedSec, estimateMin, r
       text: `${doneSubtaskCount}/${subtaskCount}`,
       label: t("tasks.subtasks.progress", { doneSubtaskCount, subtaskCount }),
     },
-    (loggedMin > 0 || estimateMin !== null) && {
-      icon: "timer-outline",
-      text: estimateMin === null ? formatMinutes(loggedMin) : t("tasks.estimate.progress", { loggedMin, estimateMin }),
-    },
+    hasProgress && { icon: "timer-outline", text: formatTaskProgress(task) },
     repeatRule !== null && { icon: "repeat", label: t(`tasks.repeat.${repeatRule}`) },
   ].filter(Boolean);
 }

@@ -8,7 +8,6 @@ import { Icon } from "@/components/ui/Icon";
 import { Tag } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { toWholeMinutes } from "@/domain/time";
 import { useAppStore } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
 import { useIsCompactHeight } from "@/hooks/useTimerAppearance";
@@ -48,7 +47,7 @@ export function LinkedTaskSelector({ onSelect }) {
 }
 
 function TaskDetails({ task }) {
-  const { t, formatMinutes } = useLocale();
+  const { t, formatTaskProgress } = useLocale();
   if (!task) {
     return (
       <Text variant="detail" color="textSecondary">
@@ -57,14 +56,12 @@ function TaskDetails({ task }) {
     );
   }
 
-  const { categoryId, estimateMin } = task;
-  const loggedMin = toWholeMinutes(task.loggedSec);
   return (
     <View style={styles.details}>
-      <CategoryTag categoryId={categoryId} style={styles.category} />
+      <CategoryTag categoryId={task.categoryId} style={styles.category} />
       <Icon name="timer-outline" size={15} />
       <Text variant="detail" color="textSecondary" style={styles.minutes}>
-        {estimateMin ? t("tasks.estimate.progress", { loggedMin, estimateMin }) : formatMinutes(loggedMin)}
+        {formatTaskProgress(task)}
       </Text>
     </View>
   );
