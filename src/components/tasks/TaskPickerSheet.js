@@ -13,6 +13,7 @@ import { useLocale } from "@/hooks/useLocale";
 import { CARD_GAP, SCREEN_MARGIN } from "@/theme/metrics";
 import { CategoryTag } from "./CategoryTag";
 import { PriorityBar } from "./PriorityBar";
+import { TaskTitle } from "./TaskTitle";
 
 /** A searchable list of open tasks. onSelect receives a task id, or null for "No task". */
 export function TaskPickerSheet({ taskId, onSelect, onClose }) {
@@ -59,9 +60,7 @@ function TaskOption({ task, isSelected, onPress }) {
   return (
     <Touchable role="radio" aria-label={task.title} aria-checked={isSelected} style={styles.row} onPress={onPress}>
       {task.priority && <PriorityBar priority={task.priority} />}
-      <Text weight={isSelected ? "semibold" : "regular"} numberOfLines={2} style={styles.title}>
-        {task.title}
-      </Text>
+      <TaskTitle task={task} variant="body" weight={isSelected ? "semibold" : "regular"} style={styles.title} />
       <View style={styles.category}>
         <CategoryTag categoryId={task.categoryId} />
       </View>

@@ -7,12 +7,11 @@ import { Touchable } from "@/components/ui/Touchable";
 import { toWholeMinutes } from "@/domain/time";
 import { useAppStore } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
-import { useTheme } from "@/hooks/useTheme";
+import { TaskTitle } from "./TaskTitle";
 
 /** The title, date and details of a list row. */
 export function TaskSummaryButton({ task, isOverdue, todayMs, ...touchableProps }) {
   const locale = useLocale();
-  const { priorityColors } = useTheme();
   const category = useAppStore("categories", (state) => state.categories.find(({ id }) => id === task.categoryId));
   const isDone = task.status === "done";
   const dateText = formatRowDate(isDone ? task.completedAt : task.dueAt, todayMs, locale);
@@ -28,17 +27,12 @@ export function TaskSummaryButton({ task, isOverdue, todayMs, ...touchableProps 
   return (
     <Touchable aria-label={labelParts.filter(Boolean).join(", ")} style={styles.button} {...touchableProps}>
       <View style={styles.heading}>
-        {task.priority === "urgent" && (
-          <Icon name="flash" size={16} color={priorityColors.urgent} style={styles.urgentIcon} />
-        )}
-        <Text
-          variant="rowTitle"
+        <TaskTitle
+          task={task}
           color={isDone ? "textSecondary" : "text"}
-          numberOfLines={2}
-          style={[styles.title, isDone && styles.doneTitle]}
-        >
-          {task.title}
-        </Text>
+          style={styles.title}
+          textStyle={isDone && styles.doneTitle}
+        />
         {dateText && (
           <Text
             variant="detail"
@@ -93,7 +87,6 @@ function listDetails(task, { t, formatTaskProgress }) {
 const styles = StyleSheet.create({
   button: { flex: 1, justifyContent: "center", gap: 4, minHeight: 56, paddingRight: 14, paddingVertical: 11 },
   heading: { flexDirection: "row", alignItems: "flex-start" },
-  urgentIcon: { marginTop: 3, marginRight: 3 },
   title: { flex: 1 },
   doneTitle: { textDecorationLine: "line-through" },
   date: { marginLeft: 8, marginTop: 2 },
