@@ -1,4 +1,4 @@
-import { getElapsedSeconds, hasSavableTime, isPhaseExpired } from "./pomodoro";
+import { getElapsedSeconds, getPhaseStatus, hasSavableTime, isPhaseExpired } from "./pomodoro";
 import { sessionSchema } from "./schemas";
 import { getStopwatchSeconds, MIN_STOPWATCH_SESSION_SEC } from "./stopwatch";
 import { SECOND_MS, toLocalDate, toTimestamp } from "./time";
@@ -8,15 +8,18 @@ import { parseEntity, ValidationError } from "./validation";
 export function buildFocusSession(timerState, nowMs) {
   if (!hasSavableTime(timerState, nowMs)) return null;
 
-  const completed = isPhaseExpired(timerState, nowMs);
+  const durationSec = getElapsedSeconds(timerState, nowMs);
+  const startedAtMs = Date.parse(timerState.phaseStartedAt);
+  const isPaused = getPhaseStatus(timerState) === "paused";
   return buildTimedSession({
     id: timerState.sessionId,
     taskId: timerState.taskId,
     kind: "pomodoro",
-    completed,
-    durationSec: getElapsedSeconds(timerState, nowMs),
-    startedAtMs: Date.parse(timerState.phaseStartedAt),
-    endedAtMs: completed ? Date.parse(timerState.phaseEndsAt) : nowMs,
+    completed: isPhaseExpired(timerState, nowMs),
+    durationSec,
+    startedAtMs,
+    // A phase can stay paused for days, which must not extend its session.
+    endedAtMs: isPaused ? startedAtMs + durationSec * SECOND_MS : Date.parse(timerState.phaseEndsAt),
     nowMs,
   });
 }
@@ -39,18 +42,19 @@ export function buildStopwatchSession(timerState, { id, taskId, durationSec, now
     completed: true,
     durationSec,
     startedAtMs,
-    endedAtMs: Math.min(startedAtMs + durationSec * SECOND_MS, nowMs),
+    endedAtMs: startedAtMs + durationSec * SECOND_MS,
     nowMs,
   });
 }
 
 function buildTimedSession({ startedAtMs, endedAtMs, nowMs, ...fields }) {
+  const boundedEndMs = Math.min(endedAtMs, nowMs);
   // After the clock was set back, startedAtMs can be later than durationSec allows.
-  const boundedStartMs = Math.min(startedAtMs, endedAtMs - fields.durationSec * SECOND_MS);
+  const boundedStartMs = Math.min(startedAtMs, boundedEndMs - fields.durationSec * SECOND_MS);
   return parseEntity(sessionSchema, {
     ...fields,
     startedAt: toTimestamp(boundedStartMs),
-    endedAt: toTimestamp(endedAtMs),
+    endedAt: toTimestamp(boundedEndMs),
     localDate: toLocalDate(boundedStartMs),
     updatedAt: toTimestamp(nowMs),
   });

@@ -65,6 +65,17 @@ describe("sessions", () => {
     expect(await readCollection(context, "sessions")).toMatchObject([{ durationSec: 120 }]);
   });
 
+  test("a phase paused overnight and then reset ends when it was paused", async () => {
+    const context = await createRunningContext();
+    shiftClock(600);
+    await pausePomodoro(context);
+    shiftClock(20 * 3600);
+
+    await resetPomodoro(context);
+
+    expect(await readCollection(context, "sessions")).toMatchObject([{ endedAt: "2027-01-14T10:10:00.000Z" }]);
+  });
+
   test("a break is not study time", async () => {
     const context = await createRunningContext();
     await skipPomodoroPhase(context);
