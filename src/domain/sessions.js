@@ -13,7 +13,7 @@ export function buildManualSession({ id, taskId, durationSec, nowMs }) {
     // The backup format has two kinds, and only a stopwatch session has a free length.
     kind: "stopwatch",
     startedAt,
-    endedAt: toTimestamp(Date.parse(startedAt) + durationSec * SECOND_MS),
+    endedAt: getEndTimestamp({ startedAt, durationSec }),
     durationSec,
     completed: true,
     localDate: toLocalDate(startedAt),
@@ -25,24 +25,22 @@ export function getLatestStart(durationSec, endMs) {
   return toTimestamp(Math.floor((endMs - durationSec * SECOND_MS) / MINUTE_MS) * MINUTE_MS);
 }
 
+function getEndTimestamp({ startedAt, durationSec }) {
+  return toTimestamp(Date.parse(startedAt) + durationSec * SECOND_MS);
+}
+
 export function hasSameTiming(first, second) {
   return first.startedAt === second.startedAt && first.durationSec === second.durationSec;
 }
 
-/**
- * Applies any of { taskId, startedAt, durationSec } to session. The interval from startedAt to endedAt includes
- * pauses: a new start moves it, a shorter duration trims it, and a longer one fills the pauses before extending it.
- */
+/** Applies any of { taskId, startedAt, durationSec } to session. A new start or duration drops the session's pauses. */
 export function applySessionChanges(session, changes) {
   const edited = { ...session, ...changes };
   if (hasSameTiming(session, edited)) return edited;
 
-  const previousIntervalMs = Date.parse(session.endedAt) - Date.parse(session.startedAt);
-  const trimmedMs = Math.max(0, session.durationSec - edited.durationSec) * SECOND_MS;
-  const intervalMs = Math.max(previousIntervalMs - trimmedMs, edited.durationSec * SECOND_MS);
   return {
     ...edited,
-    endedAt: toTimestamp(Date.parse(edited.startedAt) + intervalMs),
+    endedAt: getEndTimestamp(edited),
     localDate: edited.startedAt === session.startedAt ? session.localDate : toLocalDate(edited.startedAt),
   };
 }
