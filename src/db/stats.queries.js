@@ -1,14 +1,6 @@
 import { toTimestampRange } from "@/domain/dateRanges";
 import { MIN_ACTIVE_DAY_SEC } from "@/domain/stats";
 
-export async function selectStudySeconds(db, firstDate, lastDate) {
-  const { totalSec } = await db.getFirst(
-    "SELECT coalesce(sum(total_sec), 0) AS totalSec FROM daily_totals WHERE local_date BETWEEN ? AND ?",
-    [firstDate, lastDate],
-  );
-  return totalSec;
-}
-
 /** Returns the first and last session date and completion timestamp. Each is null when there is none. */
 export function selectActivityBounds(db) {
   // SQLite reads min or max from the end of an index only when it is the sole aggregate of its query.
@@ -52,18 +44,22 @@ export function selectDailyTotals(db, { firstDate, lastDate }) {
   );
 }
 
-/** Returns { id, name, color, totalSec } by descending total. Uncategorized time comes last, with a null id. */
-export function selectCategoryTotals(db, { firstDate, lastDate }) {
+/**
+ * Returns { id, name, color, totalSec } by descending total. Uncategorized time comes last, with a null id. A null
+ * range selects every session, which SQLite sums from the sessions_by_task index without sorting.
+ */
+export function selectCategoryTotals(db, range) {
   return db.getAll(
     `SELECT categories.id, categories.name, categories.color, sum(task_sec) AS totalSec
      FROM (
-       SELECT task_id, sum(duration_sec) AS task_sec FROM sessions WHERE local_date BETWEEN ? AND ? GROUP BY task_id
+       SELECT task_id, sum(duration_sec) AS task_sec FROM sessions
+       ${range ? "WHERE local_date BETWEEN ? AND ?" : ""} GROUP BY task_id
      )
      LEFT JOIN tasks ON tasks.id = task_id
      LEFT JOIN categories ON categories.id = tasks.category_id
      GROUP BY categories.id HAVING totalSec > 0
      ORDER BY categories.id IS NULL, totalSec DESC, categories.name`,
-    [firstDate, lastDate],
+    range ? [range.firstDate, range.lastDate] : [],
   );
 }
 

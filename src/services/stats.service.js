@@ -6,7 +6,6 @@ import {
   selectDailyTotals,
   selectRangeTotals,
   selectStreaks,
-  selectStudySeconds,
 } from "@/db/stats.queries";
 import { countDays } from "@/domain/dateRanges";
 import { buildHeatmapCells, getHeatmapRange } from "@/domain/heatmap";
@@ -15,9 +14,10 @@ import { toLocalDate } from "@/domain/time";
 
 const RECENT_SESSION_COUNT = 3;
 
-export function getTodayStudySeconds(context) {
+export async function getTodayStudySeconds(context) {
   const today = toLocalDate(Date.now());
-  return selectStudySeconds(context.db, today, today);
+  const [dailyTotal] = await selectDailyTotals(context.db, { firstDate: today, lastDate: today });
+  return dailyTotal?.totalSec ?? 0;
 }
 
 /** Returns everything that the Stats tab shows for one of PERIODS, in a fixed number of statements. */
@@ -40,7 +40,7 @@ export async function getStats({ db }, { period, weekStart, dailyGoalMin }) {
     ...(await selectStreaks(db, today)),
     bucketUnit: unit,
     buckets: await selectBucketTotals(db, buckets),
-    categoryTotals: await selectCategoryTotals(db, range),
+    categoryTotals: await selectCategoryTotals(db, period === "all" ? null : range),
     thisWeekSec: sumWeekSeconds(dailyTotals, today, weekStart),
     heatmapCells: buildHeatmapCells(heatmapRange, dailyTotals, dailyGoalMin),
     recentSessions: await selectSessionSummaries(db, { taskId: null, limit: RECENT_SESSION_COUNT }),

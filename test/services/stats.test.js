@@ -80,6 +80,12 @@ describe("totals", () => {
       { name: null, totalSec: 960 },
     ]);
   });
+
+  test("the categories of the all period cover every session", async () => {
+    const sessions = buildSessionsOn(["2023-09-01", "2027-01-14"]);
+
+    expect(await loadStats({ sessions }, { period: "all" })).toMatchObject({ categoryTotals: [{ totalSec: 3000 }] });
+  });
 });
 
 describe("consistency", () => {
