@@ -37,17 +37,13 @@ export function buildNotificationRequests(
 ) {
   const lateRequests = pendingRequests.filter((request) => isAwaitingDelivery(request.trigger, nowMs));
   const isLate = ({ identifier }) => lateRequests.some((request) => request.identifier === identifier);
-  const isFuture = (request) => isUpcoming(request.trigger, nowMs);
-  const canStillFire = (request) => isFuture(request) || isLate(request);
+  const canStillFire = (request) => isUpcoming(request.trigger, nowMs) || isLate(request);
   const alarmsById = new Map(alarms.map((alarm) => [alarm.id, alarm]));
   const currentRequests = pendingRequests.filter((request) =>
     isRequestCurrent(request, alarmsById.get(request.data.alarmId)),
   );
 
-  const timerRequests = removeDuplicates([
-    ...buildTimerRequests(timerState, locale).filter(isFuture),
-    ...lateRequests.filter((request) => request.kind === "timer"),
-  ]);
+  const timerRequests = buildTimerRequests(timerState, locale).filter(canStillFire);
   const snoozes = currentRequests.filter((request) => isSnoozeRequest(request) && canStillFire(request));
   const alarmRequests = alarms.flatMap((alarm) => (alarm.enabled ? buildAlarmRequests(alarm, nowMs, locale) : []));
   const slotCount = pendingLimit - RESERVED_SLOT_COUNT;

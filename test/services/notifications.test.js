@@ -35,6 +35,13 @@ describe("a request that is due at 10:00 but delivered at 10:10", () => {
     return context;
   }
 
+  async function createLatePhaseContext() {
+    const context = await createSyncedContext({ settings: { focusMin: 19 } }, { deliveryDelayMs: 10 * MINUTE_MS });
+    await startPomodoro(context);
+    await advanceTo("2027-01-14T10:02");
+    return context;
+  }
+
   test.each([
     ["alarm:a:once", { alarms: [buildAlarm({ id: "a", time: "10:00" })] }],
     ["alarm:a:daily", { alarms: [buildAlarm({ id: "a", time: "10:00", repeatDays: EVERY_DAY })] }],
@@ -49,14 +56,20 @@ describe("a request that is due at 10:00 but delivered at 10:10", () => {
     expect(listDeliveredIdentifiers(context)).toEqual([identifier]);
   });
 
-  test("a phase end stays pending after the timer has moved on", async () => {
-    const context = await createSyncedContext({ settings: { focusMin: 19 } }, { deliveryDelayMs: 10 * MINUTE_MS });
-    await startPomodoro(context);
-    await advanceTo("2027-01-14T10:02");
+  test("a phase end stays pending after a sync at 10:02", async () => {
+    const context = await createLatePhaseContext();
+
+    await syncNotifications(context);
+
+    expect(await listPendingIdentifiers(context)).toEqual(["timer:phase-end"]);
+  });
+
+  test("a phase end is cancelled once the app has shown it", async () => {
+    const context = await createLatePhaseContext();
 
     await reconcileTimer(context, { foregroundSinceMs: Date.now() });
 
-    expect(await listPendingIdentifiers(context)).toEqual(["timer:phase-end"]);
+    expect(await listPendingIdentifiers(context)).toEqual([]);
   });
 
   test("an alarm is cancelled when the student switches it off", async () => {
