@@ -97,11 +97,11 @@ test("a failed sync shows a notice until Retry succeeds", async () => {
   const { platform } = await renderAlarms({ enabled: false });
   platform.scheduler.schedule.mockRejectedValueOnce(new Error("Failed to schedule the notification"));
   await pressControl("switch", "Wake up, 7:00 AM");
-  expect(screen.getByText("Some alarms or reminders may not ring")).toBeOnTheScreen();
+  expect(screen.getByText("Alarms or reminders may not ring")).toBeOnTheScreen();
 
   await pressButton("Retry");
 
-  expect(screen.queryByText("Some alarms or reminders may not ring")).toBeNull();
+  expect(screen.queryByText("Alarms or reminders may not ring")).toBeNull();
 });
 
 test("only iOS warns that silent mode mutes alarms", async () => {
