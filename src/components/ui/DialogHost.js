@@ -10,7 +10,7 @@ import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 
 /**
- * Shows the dialog of the overlays store. iOS presents a modal only from the topmost one, so the root layout and
+ * Shows the dialog of the overlays store. iOS cannot present a modal beside an open sheet, so the root layout and
  * every sheet have a host, and only the topmost host renders.
  */
 export function DialogHost({ sheetId }) {
