@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { FocusOffer } from "@/components/alarms/FocusOffer";
 import { HiddenWhileRinging } from "@/components/alarms/HiddenWhileRinging";
+import { NavigationThemeProvider } from "@/components/shell/NavigationThemeProvider";
 import { RenderErrorScreen } from "@/components/shell/RenderErrorScreen";
 import { TimerMonitor } from "@/components/timer/TimerMonitor";
 import { DialogHost } from "@/components/ui/DialogHost";
@@ -10,7 +11,7 @@ import { useNativeColorScheme } from "@/hooks/useNativeColorScheme";
 import { useNotificationRouting } from "@/hooks/useNotificationRouting";
 import { useRecoveryOffer } from "@/hooks/useRecovery";
 import { useRingNavigation } from "@/hooks/useRingNavigation";
-import { useTheme } from "@/hooks/useTheme";
+import { useRouterStateHydration } from "@/hooks/useRouterStateHydration";
 import { useTimeZoneReload } from "@/hooks/useTimeZoneReload";
 
 export const ErrorBoundary = RenderErrorScreen;
@@ -19,7 +20,7 @@ export const ErrorBoundary = RenderErrorScreen;
 export const unstable_settings = { anchor: "(tabs)" };
 
 export default function RootLayout() {
-  const { colors } = useTheme();
+  useRouterStateHydration();
   useNativeColorScheme();
   useClockChanges();
   useDailySnapshot();
@@ -29,18 +30,15 @@ export default function RootLayout() {
   useTimeZoneReload();
 
   return (
-    <>
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-        screenLayout={renderScreenLayout}
-      >
+    <NavigationThemeProvider>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="ring" options={{ animation: "none", gestureEnabled: false }} />
       </Stack>
       <FocusOffer />
       <TimerMonitor />
       <DialogHost />
-    </>
+    </NavigationThemeProvider>
   );
 }
 

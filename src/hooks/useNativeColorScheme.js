@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { usePlatform, useSettings } from "./useApp";
 
-/** Applies the theme setting to what the system draws: pickers, the share sheet and the navigation bar. */
+/** Applies the theme setting to what the system draws: pickers and the share sheet. */
 export function useNativeColorScheme() {
   const platform = usePlatform();
   const { theme } = useSettings();
