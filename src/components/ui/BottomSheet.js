@@ -47,7 +47,12 @@ export function BottomSheet({ title, hasOwnList = false, hasUnsavedChanges = fal
 
   return (
     <Overlay backdropStyle={backdropStyle} onDismiss={handleDismiss}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + 32 }]}>
+      {/* The keyboard covers the home bar, so the offset cancels the panel's bottom inset. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + 32 }]}
+      >
         <Animated.View
           style={[styles.panel, hasOwnList && styles.fullHeight, { paddingBottom: insets.bottom }, panelStyle]}
         >
