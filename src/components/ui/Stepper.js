@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useLocale } from "@/hooks/useLocale";
 import { useStyles } from "@/hooks/useTheme";
 import { RADIUS } from "@/theme/metrics";
@@ -11,6 +11,12 @@ export function Stepper({ label, value, range, step = 1, formatValue = String, o
   const styles = useStyles(createStyles);
   const buttonProps = { iconSize: 18, color: "text", hitSlop: 5, style: styles.button };
 
+  function handleChange(nextValue) {
+    // Screen reader focus stays on the button, and iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+    onChange(nextValue);
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -18,9 +24,9 @@ export function Stepper({ label, value, range, step = 1, formatValue = String, o
         icon="remove"
         label={t("common.decrease", { label })}
         disabled={value <= range.min}
-        onPress={() => onChange(Math.max(range.min, (Math.ceil(value / step) - 1) * step))}
+        onPress={() => handleChange(Math.max(range.min, (Math.ceil(value / step) - 1) * step))}
       />
-      <Text aria-live="polite" weight="semibold" isTabular isCentered maxFontSizeMultiplier={1.3} style={styles.value}>
+      <Text weight="semibold" isTabular isCentered maxFontSizeMultiplier={1.3} style={styles.value}>
         {formatValue(value)}
       </Text>
       <IconButton
@@ -28,7 +34,7 @@ export function Stepper({ label, value, range, step = 1, formatValue = String, o
         icon="add"
         label={t("common.increase", { label })}
         disabled={value >= range.max}
-        onPress={() => onChange(Math.min(range.max, (Math.floor(value / step) + 1) * step))}
+        onPress={() => handleChange(Math.min(range.max, (Math.floor(value / step) + 1) * step))}
       />
     </View>
   );

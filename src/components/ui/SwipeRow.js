@@ -1,8 +1,8 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { useState } from "react";
 import { usePlatform } from "@/hooks/useApp";
 import { useStyles, useTheme } from "@/hooks/useTheme";
 import { ANIMATION_MS } from "@/theme/metrics";
