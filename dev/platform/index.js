@@ -2,6 +2,7 @@ import { CORRUPTION_MESSAGE } from "@/db/connection";
 import { createAlarmPlayer } from "@/platform/alarmPlayer";
 import { createChime } from "@/platform/chime";
 import { createCorePlatform } from "@/platform/core";
+import { SchemaVersionError } from "@/services/context.service";
 import { seedDatabase } from "../seed";
 import { DateTimeInput } from "./DateTimeInput";
 import { createPreviewFiles } from "./files";
@@ -13,7 +14,7 @@ const uses24HourClock = !new Intl.DateTimeFormat(undefined, { hour: "numeric" })
 
 /**
  * searchParams may hold seed (sample or long), permission (undetermined, denied or limited), scheduler (ios or
- * failing) and database (damaged, which does not open, or damaged-notes, whose notes cannot be listed).
+ * failing) and database (damaged or newer, which do not open, or damaged-notes, whose notes cannot be listed).
  */
 export function createPreviewPlatform(searchParams) {
   const core = createCorePlatform();
@@ -23,6 +24,7 @@ export function createPreviewPlatform(searchParams) {
     ...core,
     async openDatabase() {
       if (databaseFault === "damaged") throw new Error(CORRUPTION_MESSAGE);
+      if (databaseFault === "newer") throw new SchemaVersionError(99);
 
       const connection = await core.openDatabase();
       if (searchParams.has("seed")) await seedDatabase(connection, searchParams.get("seed"));

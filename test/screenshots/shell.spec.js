@@ -4,3 +4,31 @@ test("unknown route", async ({ openApp, captureScreen }) => {
   await openApp("/missing");
   await captureScreen("shell-not-found");
 });
+
+test("database from a newer version", async ({ openApp, captureScreen }) => {
+  await openApp("/", { database: "newer" });
+  await captureScreen("shell-newer-database");
+});
+
+test("render error", async ({ page, t, openApp, captureScreen }) => {
+  await openApp("/");
+  // The editor creates the new task's id while it renders.
+  await page.evaluate("crypto.randomUUID = null");
+  await page.getByRole("button", { name: t("tasks.add") }).click();
+  await page.getByText(t("common.crash.title")).waitFor();
+  await captureScreen("shell-render-error");
+});
+
+// In a browser, expo-sqlite posts each statement to a worker.
+test("failed and pending query", async ({ page, t, openApp, captureScreen }) => {
+  await openApp("/");
+  await page.evaluate("Worker.prototype.postMessage = null");
+  await page.getByRole("tab", { name: t("common.tabs.stats") }).click();
+  await page.getByText(t("common.loadError.title")).waitFor();
+  await captureScreen("shell-load-error");
+
+  await page.evaluate("Worker.prototype.postMessage = () => {}");
+  await page.getByRole("tab", { name: t("common.tabs.notes") }).click();
+  await page.getByRole("progressbar", { name: t("common.loading") }).waitFor();
+  await captureScreen("shell-skeleton");
+});
