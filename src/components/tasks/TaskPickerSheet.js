@@ -32,7 +32,8 @@ export function TaskPickerSheet({ taskId, onSelect, onClose }) {
 
   return (
     <BottomSheet title={t("common.taskPicker.title")} hasOwnList onClose={onClose}>
-      <SearchField label={t("common.taskPicker.search")} value={query} style={styles.search} onChangeText={setQuery} />
+      {/* Uncontrolled, because this sheet also opens inside another: see Overlay. */}
+      <SearchField label={t("common.taskPicker.search")} style={styles.search} onChangeText={setQuery} />
       <FlashList
         data={options}
         keyExtractor={(task) => String(task.id)}

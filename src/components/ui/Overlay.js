@@ -15,7 +15,8 @@ const WindowContext = createContext(null);
  * backdropStyle and children.
  *
  * An overlay inside another shares its modal window. On iOS, dismissing a modal that still presents another dismisses
- * only the inner one, and the empty outer one then blocks every touch.
+ * only the inner one, and the empty outer one then blocks every touch. A nested overlay receives its children one
+ * commit late, so a text input among them must be uncontrolled, or React Native would revert each keystroke.
  */
 export function Overlay(props) {
   const isRinging = useAppStore("ring", selectIsRinging);
