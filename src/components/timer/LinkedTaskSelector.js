@@ -14,7 +14,7 @@ import { useIsCompactHeight } from "@/hooks/useTimerAppearance";
 import { TOUCH_TARGET } from "@/theme/metrics";
 
 /** onSelect receives a task id, or null for no task. */
-export function LinkedTaskSelector({ onSelect }) {
+export function LinkedTaskSelector({ style, onSelect }) {
   const { t } = useLocale();
   const task = useAppStore("timer", (state) => state.linkedTask);
   const isCompact = useIsCompactHeight();
@@ -22,7 +22,7 @@ export function LinkedTaskSelector({ onSelect }) {
 
   return (
     <>
-      <RowGroup>
+      <RowGroup style={style}>
         <Touchable
           aria-label={task ? t("timer.task.linked", { title: task.title }) : t("timer.task.link")}
           style={[styles.row, isCompact && styles.compactRow]}

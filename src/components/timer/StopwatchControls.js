@@ -90,4 +90,4 @@ export function StopwatchControls({ timerState, lapCount }) {
   );
 }
 
-const styles = StyleSheet.create({ controls: { gap: 10, paddingBottom: 14 } });
+const styles = StyleSheet.create({ controls: { gap: 10 } });

@@ -11,6 +11,7 @@ import { StopwatchDigits } from "./StopwatchDigits";
 export function StopwatchDial({ timerState }) {
   const { t } = useLocale();
   const sweep = useStopwatchSweep(timerState);
+  const isCompact = useIsCompactHeight();
   const isStopped = timerState.stopwatchStartedAt !== null && !isStopwatchRunning(timerState);
 
   return (
@@ -18,9 +19,11 @@ export function StopwatchDial({ timerState }) {
       <Dial progress={sweep} tone="accent" isDimmed={isStopped}>
         {(size) => <StopwatchDigits timerState={timerState} width={size * 0.74} />}
       </Dial>
-      <Text variant="detail" color="textSecondary" isCentered maxFontSizeMultiplier={1.2}>
-        {t("timer.laps.hint")}
-      </Text>
+      {!isCompact && (
+        <Text variant="detail" color="textSecondary" isCentered maxFontSizeMultiplier={1.2}>
+          {t("timer.laps.hint")}
+        </Text>
+      )}
     </>
   );
 }

@@ -17,5 +17,5 @@ export function TimerLayout({ controls, children }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
-  controls: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 10 },
+  controls: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 10 },
 });

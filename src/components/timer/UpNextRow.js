@@ -1,16 +1,13 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { getNextPhase, getPhaseMinutes } from "@/domain/pomodoro";
 import { useSettings } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
-import { PomodoroSettingsSheet } from "./PomodoroSettingsSheet";
 
-export function UpNextRow({ timerState }) {
+export function UpNextRow({ timerState, onAdjust }) {
   const { t, formatMinutes } = useLocale();
   const settings = useSettings();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { phase } = getNextPhase(timerState, settings);
   const duration = formatMinutes(getPhaseMinutes(phase, settings));
 
@@ -25,15 +22,14 @@ export function UpNextRow({ timerState }) {
         icon="options-outline"
         label={t("timer.adjust")}
         style={styles.button}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={onAdjust}
       />
-      {isSheetOpen && <PomodoroSettingsSheet onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingLeft: 4, paddingVertical: 4 },
+  row: { flexDirection: "row", alignItems: "center", paddingLeft: 4, marginTop: 6 },
   label: { flex: 1 },
   button: { paddingHorizontal: 4 },
 });
