@@ -2,7 +2,6 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
-import { ColorDot } from "@/components/ui/ColorDot";
 import { ProgressRing } from "@/components/ui/ProgressRing";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -11,6 +10,7 @@ const MAX_SIZE = 460;
 /** The share of the free space that the dial takes. */
 const FILL_RATIO = 0.92;
 const TICK_COUNT = 60;
+const KNOB_SCALE = 1.5;
 
 /**
  * The round face of a timer, as large as the free space allows. progress is a shared value from 0 to 1, tone is a key
@@ -41,7 +41,7 @@ export function Dial({ progress, tone, isDimmed, children }) {
       <View style={[styles.face, faceStyle]}>
         <ProgressRing size={dialSize} strokeWidth={strokeWidth} progress={progress} color={color}>
           <TickMarks size={dialSize} outerRadius={dialSize / 2 - strokeWidth * 1.45} />
-          <Knob progress={progress} strokeWidth={strokeWidth} />
+          <Knob progress={progress} strokeWidth={strokeWidth} color={color} />
           {children(dialSize)}
         </ProgressRing>
       </View>
@@ -73,14 +73,24 @@ function TickMarks({ size, outerRadius }) {
   );
 }
 
-/** A dot inside the moving end of the arc. */
-function Knob({ progress, strokeWidth }) {
+/** Marks the moving end of the arc, or its start while the arc is empty. */
+function Knob({ progress, strokeWidth, color }) {
   const { colors } = useTheme();
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${progress.get() * 360}deg` }] }));
+  const size = strokeWidth * KNOB_SCALE;
+  const knobStyle = {
+    width: size,
+    height: size,
+    marginTop: (strokeWidth - size) / 2,
+    borderRadius: size / 2,
+    borderWidth: size / 4,
+    borderColor: color,
+    backgroundColor: colors.surface,
+  };
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, styles.knobTrack, { padding: strokeWidth / 4 }, rotationStyle]}>
-      <ColorDot color={colors.surface} size={strokeWidth / 2} />
+    <Animated.View style={[StyleSheet.absoluteFill, styles.knobTrack, rotationStyle]}>
+      <View style={knobStyle} />
     </Animated.View>
   );
 }
