@@ -1,10 +1,12 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
 import { toRoundedHours } from "@/domain/stats";
 import { useLocale } from "@/hooks/useLocale";
 import { useTheme } from "@/hooks/useTheme";
+
+const NARROW_WINDOW_WIDTH = 375;
 
 export function StatTiles({ stats }) {
   const { t, formatNumber } = useLocale();
@@ -48,6 +50,7 @@ export function StatTiles({ stats }) {
 function StatTile({ tone, icon, label, value, unit, ...props }) {
   const { t } = useLocale();
   const { onContainer } = useTheme().tones[tone];
+  const { width } = useWindowDimensions();
   const summary = t("stats.labeledValue", { label, value: unit ? `${value} ${unit}` : value });
 
   return (
@@ -55,7 +58,7 @@ function StatTile({ tone, icon, label, value, unit, ...props }) {
       <View style={styles.top}>
         <View style={styles.figure}>
           <Text
-            variant={getFigureVariant(value)}
+            variant={getFigureVariant(value, width)}
             weight="bold"
             color={onContainer}
             maxFontSizeMultiplier={1.1}
@@ -78,10 +81,11 @@ function StatTile({ tone, icon, label, value, unit, ...props }) {
   );
 }
 
-/** Years of totals, such as "4,812.5", must fit beside the icon on a 320-point screen. */
-function getFigureVariant(value) {
-  if (value.length <= 4) return "figure";
-  return value.length === 5 ? "title" : "heading";
+/** Years of totals, such as "4,812.5", must fit beside the icon. */
+function getFigureVariant(value, windowWidth) {
+  const maxFigureLength = windowWidth < NARROW_WINDOW_WIDTH ? 4 : 6;
+  if (value.length <= maxFigureLength) return "figure";
+  return value.length === maxFigureLength + 1 ? "title" : "heading";
 }
 
 const styles = StyleSheet.create({
