@@ -6,7 +6,8 @@ import { SavedSessionCard } from "./SavedSessionCard";
 export function TimerLayout({ controls, children }) {
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      {/* The task picker is a descendant. By default, a tap on a search result would only dismiss the keyboard. */}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <SavedSessionCard />
         {children}
       </ScrollView>
