@@ -6,10 +6,10 @@ import { LoadError } from "@/components/ui/LoadError";
 import { Screen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { TabHeader } from "@/components/ui/TabHeader";
-import { toWholeMinutes } from "@/domain/time";
 import { useAction } from "@/hooks/useAction";
-import { useAppStore, useSettings } from "@/hooks/useApp";
+import { useAppStore } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
+import { useStudyBudget } from "@/hooks/useStudyBudget";
 import { useTimerState } from "@/hooks/useTimer";
 import { useTimerNotificationPrompt } from "@/hooks/useTimerNotificationPrompt";
 import { setTimerMode } from "@/services/timer.service";
@@ -20,8 +20,7 @@ const VIEWS_BY_MODE = { pomodoro: PomodoroView, stopwatch: StopwatchView };
 export default function TimerScreen() {
   const { t } = useLocale();
   const { mode } = useTimerState();
-  const { dailyGoalMin } = useSettings();
-  const todayMin = useAppStore("progress", (state) => toWholeMinutes(state.todaySec));
+  const { dailyGoalMin, studiedMin } = useStudyBudget();
   const loadError = useAppStore("timer", (state) => state.loadError);
   const reloadState = useAppStore("timer", (state) => state.reloadState);
   const { run: selectMode, errorMessage } = useAction(setTimerMode);
@@ -33,7 +32,7 @@ export default function TimerScreen() {
       <TabHeader
         icon="timer"
         title={t("common.tabs.timer")}
-        subtitle={t("common.todayProgress", { minutes: todayMin, goal: dailyGoalMin })}
+        subtitle={t("common.todayProgress", { minutes: studiedMin, goal: dailyGoalMin })}
       />
       <View style={styles.modes}>
         <SegmentedControl

@@ -63,6 +63,14 @@ test("stopwatch", async ({ page, t, openApp, captureScreen }) => {
   await page.clock.fastForward("15:19");
   await captureScreen("timer-stopwatch-running");
 
+  await page.getByRole("radio", { name: t("timer.modes.pomodoro") }).click();
+  await captureScreen("timer-stopwatch-bar");
+
+  await pressButton(page, t("timer.controls.start"));
+  await captureScreen("timer-pause-other");
+
+  await pressButton(page, t("common.cancel"));
+  await pressButton(page, t("timer.openRunning", { name: t("timer.modes.stopwatch") }));
   for (const split of ["14:12", "27:44", "15:31", "01:19"]) {
     await pressButton(page, t("timer.controls.lap"));
     await page.clock.fastForward(split);
@@ -72,7 +80,7 @@ test("stopwatch", async ({ page, t, openApp, captureScreen }) => {
   await captureScreen("timer-stopwatch-laps");
 
   await pressButton(page, t("timer.save.title"));
-  await pressButton(page, t("common.decrease", { label: t("timer.save.minutes") }));
+  await pressButton(page, t("common.decrease", { label: t("stats.editor.units.minutes") }));
   await captureScreen("timer-stopwatch-save");
 
   await pressButton(page, t("common.save"));

@@ -85,14 +85,14 @@ function DurationSteppers({ totalMin, maxMin, onChange }) {
       <RowGroup>
         {maxMin >= 60 && (
           <StepperRow
-            label={t("timer.save.hours")}
+            label={t("stats.editor.units.hours")}
             value={hours}
             range={{ min: minutes === 0 ? 1 : 0, max: Math.floor(maxMin / 60) }}
             onChange={(value) => onChange(value * 60 + minutes)}
           />
         )}
         <StepperRow
-          label={t("timer.save.minutes")}
+          label={t("stats.editor.units.minutes")}
           value={totalMin}
           range={{ min: 1, max: maxMin }}
           step={maxMin > 15 ? 5 : 1}

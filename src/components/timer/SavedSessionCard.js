@@ -8,9 +8,9 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ProgressRing } from "@/components/ui/ProgressRing";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { toWholeMinutes } from "@/domain/time";
-import { useAppStore, useSettings } from "@/hooks/useApp";
+import { useAppStore } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
+import { useStudyBudget } from "@/hooks/useStudyBudget";
 import { useStyles } from "@/hooks/useTheme";
 import { ANIMATION_MS, RADIUS } from "@/theme/metrics";
 
@@ -18,8 +18,7 @@ import { ANIMATION_MS, RADIUS } from "@/theme/metrics";
 export function SavedSessionCard() {
   const { t, formatDuration, formatStudyTime } = useLocale();
   const styles = useStyles(createStyles);
-  const { dailyGoalMin } = useSettings();
-  const todayMin = useAppStore("progress", (state) => toWholeMinutes(state.todaySec));
+  const { dailyGoalMin, studiedMin } = useStudyBudget();
   const session = useAppStore("timer", (state) => state.savedSession);
   const setSavedSession = useAppStore("timer", (state) => state.setSavedSession);
 
@@ -27,12 +26,12 @@ export function SavedSessionCard() {
 
   if (!session) return null;
 
-  const isGoalReached = todayMin >= dailyGoalMin;
+  const isGoalReached = studiedMin >= dailyGoalMin;
 
   return (
     <Animated.View entering={FadeIn.duration(ANIMATION_MS)} style={styles.card}>
       <Touchable style={styles.summary} onPress={() => openSession(session.id)}>
-        <ProgressRing size={42} strokeWidth={5} progress={todayMin / dailyGoalMin} trackColor="surface">
+        <ProgressRing size={42} strokeWidth={5} progress={studiedMin / dailyGoalMin} trackColor="surface">
           <Icon name={isGoalReached ? "trophy" : "checkmark"} size={18} color="primary" />
         </ProgressRing>
         <View style={styles.labels}>
@@ -42,7 +41,7 @@ export function SavedSessionCard() {
           <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.4}>
             {isGoalReached
               ? t("timer.saved.goalReached")
-              : t("timer.saved.goalRemaining", { duration: formatDuration(dailyGoalMin - todayMin) })}
+              : t("timer.saved.goalRemaining", { duration: formatDuration(dailyGoalMin - studiedMin) })}
           </Text>
         </View>
       </Touchable>

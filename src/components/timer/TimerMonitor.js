@@ -3,10 +3,11 @@ import { useEffect, useEffectEvent } from "react";
 import { AccessibilityInfo } from "react-native";
 import { toWholeMinutes } from "@/domain/time";
 import { getRunningMode } from "@/domain/timerClock";
-import { useAppStore, usePlatform, useSettings } from "@/hooks/useApp";
+import { useAppStore, usePlatform } from "@/hooks/useApp";
 import { useIsForeground } from "@/hooks/useIsForeground";
 import { useKeepAwake } from "@/hooks/useKeepAwake";
 import { useLocale } from "@/hooks/useLocale";
+import { useStudyBudget } from "@/hooks/useStudyBudget";
 import { usePhaseEndWatcher } from "@/hooks/usePhaseEndWatcher";
 import { useTimerState } from "@/hooks/useTimer";
 import { selectIsRinging } from "@/store/ring.store";
@@ -18,12 +19,11 @@ import { selectIsRinging } from "@/store/ring.store";
 export function TimerMonitor() {
   const { t, formatMinutes } = useLocale();
   const { chime, haptics } = usePlatform();
-  const { dailyGoalMin } = useSettings();
+  const { dailyGoalMin, studiedMin } = useStudyBudget();
   const isRunning = getRunningMode(useTimerState()) !== null;
   const pathname = usePathname();
   const isForeground = useIsForeground();
   const isAlarmRinging = useAppStore("ring", selectIsRinging);
-  const todayMin = useAppStore("progress", (state) => toWholeMinutes(state.todaySec));
   const setSavedSession = useAppStore("timer", (state) => state.setSavedSession);
   const showSnackbar = useAppStore("snackbars", (state) => state.showSnackbar);
   const phaseEnd = usePhaseEndWatcher();
@@ -33,7 +33,7 @@ export function TimerMonitor() {
     const message = session
       ? t("timer.phaseEnd.focus", {
           duration: formatMinutes(toWholeMinutes(session.durationSec)),
-          progress: t("common.todayProgress", { minutes: todayMin, goal: dailyGoalMin }),
+          progress: t("common.todayProgress", { minutes: studiedMin, goal: dailyGoalMin }),
         })
       : t("timer.phaseEnd.break");
 
