@@ -21,6 +21,16 @@ test("stats without sessions", async ({ page, t, openApp, captureScreen }) => {
   await captureScreen("stats-first-session");
 });
 
+test("stats with a completed task and no session", async ({ page, t, openApp, captureScreen }) => {
+  await openApp("/task/new");
+  await page.getByRole("textbox").first().fill("Essay draft");
+  await page.getByRole("button", { name: t("common.save") }).click();
+  await page.getByRole("checkbox", { name: "Essay draft" }).click();
+  await page.getByText(t("tasks.completed")).waitFor();
+  await page.getByRole("tab", { name: t("common.tabs.stats") }).click();
+  await captureScreen("stats-tasks-only");
+});
+
 test("stats of a semester", async ({ page, t, openApp, captureScreen }) => {
   await openApp("/stats", { hasSampleData: true });
   await captureScreen("stats-week");
