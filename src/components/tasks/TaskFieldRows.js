@@ -52,10 +52,10 @@ export function TaskFieldRows({ fields, task, nowMs, onChange }) {
       <RowGroup>
         <ListRow
           {...getControlProps("category", "pricetag-outline")}
-          value={!categoryLabel && t("tasks.fields.noCategory")}
-        >
-          {categoryLabel && <Tag label={categoryLabel} hexColor={category?.color} style={styles.category} />}
-        </ListRow>
+          value={
+            categoryLabel ? <Tag label={categoryLabel} hexColor={category?.color} /> : t("tasks.fields.noCategory")
+          }
+        />
         <ListRow
           {...getControlProps("due", "calendar-outline")}
           value={dueAt ? formatDateTime(dueAt, nowMs) : t("tasks.groups.noDate")}
@@ -103,6 +103,5 @@ function CategorySheet({ fields, onChange, onClose }) {
 
 const styles = StyleSheet.create({
   section: { gap: CARD_GAP },
-  category: { maxWidth: "42%" },
   chips: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
 });

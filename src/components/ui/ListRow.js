@@ -1,3 +1,4 @@
+import { isValidElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 import { Icon } from "./Icon";
@@ -5,8 +6,8 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 /**
- * A row of a RowGroup. value is trailing text and children is a trailing element. With onPress it is a button with a
- * chevron; with a tone as well, it is a colored action with no chevron.
+ * A row of a RowGroup. value is trailing text or a tag, and children is a trailing control. With onPress it is a button
+ * with a chevron; with a tone as well, it is a colored action with no chevron.
  */
 export function ListRow({ icon, label, detail, value, tone, onPress, children, ...props }) {
   const toneColor = useTheme().tones[tone]?.primary;
@@ -26,15 +27,21 @@ export function ListRow({ icon, label, detail, value, tone, onPress, children, .
             </Text>
           ) : null}
         </View>
-        {value ? (
-          <Text color="textSecondary" numberOfLines={2} style={styles.value}>
-            {value}
-          </Text>
-        ) : null}
+        {isValidElement(value) ? value : <ValueText value={value} />}
       </View>
       {children}
       {onPress && !tone && <Icon name="chevron-forward" size={17} style={styles.chevron} />}
     </Container>
+  );
+}
+
+function ValueText({ value }) {
+  if (!value) return null;
+
+  return (
+    <Text color="textSecondary" numberOfLines={2} style={styles.value}>
+      {value}
+    </Text>
   );
 }
 
