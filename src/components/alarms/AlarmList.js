@@ -8,7 +8,7 @@ import { useAlarmDelete, useAlarmWrite } from "@/hooks/useAlarmActions";
 import { usePlatform } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
 import { setAlarmEnabled, skipNextRing } from "@/services/alarms.service";
-import { FAB_CLEARANCE, SCREEN_MARGIN } from "@/theme/metrics";
+import { CARD_GAP, FAB_CLEARANCE, SCREEN_MARGIN } from "@/theme/metrics";
 import { AlarmCard } from "./AlarmCard";
 import { AlarmNotices } from "./AlarmNotices";
 
@@ -41,8 +41,12 @@ export function AlarmList({ alarms, snoozeTimes, nowMs }) {
         keyExtractor={(alarm) => alarm.id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={<AlarmNotices hasAlarms />}
-        ListFooterComponent={canLoopSound ? null : <SilentModeHint />}
+        ListHeaderComponent={
+          <>
+            <AlarmNotices hasAlarms />
+            {!canLoopSound && <SilentModeHint />}
+          </>
+        }
         renderItem={({ item }) => (
           <AlarmCard
             alarm={item}
@@ -74,6 +78,6 @@ function SilentModeHint() {
 const styles = StyleSheet.create({
   inset: { marginHorizontal: SCREEN_MARGIN },
   list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: FAB_CLEARANCE },
-  hint: { flexDirection: "row", gap: 8, padding: 4 },
+  hint: { flexDirection: "row", gap: 8, paddingHorizontal: 4, marginBottom: CARD_GAP },
   hintText: { flex: 1 },
 });
