@@ -27,6 +27,8 @@ export function createFiles() {
 
 /** Resolves to a file, or to null when the student cancels. */
 async function pickFile() {
+  // The picker copies each chosen file, whatever its size, and never deletes the copy.
+  deleteIfExists(pickerDirectory);
   // Android providers label .json and .ics files as text or binary, so a type filter would hide them.
   const result = await getDocumentAsync({ type: "*/*" });
   if (result.canceled) return null;

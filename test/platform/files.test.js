@@ -51,13 +51,24 @@ describe("pickFile", () => {
   });
 
   test("reads the cached copy under its original name", async () => {
-    writeFiles(Paths.cache, { "DocumentPicker/1f3a.json": "Résumé" });
     const { uri } = new File(Paths.cache, "DocumentPicker/1f3a.json");
-    getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: "backup.json" }] });
+    getDocumentAsync.mockImplementation(async () => {
+      writeFiles(Paths.cache, { "DocumentPicker/1f3a.json": "Résumé" });
+      return { canceled: false, assets: [{ uri, name: "backup.json" }] };
+    });
 
     const file = await files.pickFile();
 
     expect([file.name, file.sizeBytes, await file.readText()]).toEqual(["backup.json", 8, "Résumé"]);
+  });
+
+  test("deletes the cached copy of the previous file", async () => {
+    writeFiles(Paths.cache, { "DocumentPicker/1f3a.mp4": "video" });
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    await files.pickFile();
+
+    expect(readFiles(Paths.cache)).toEqual({});
   });
 });
 
