@@ -22,11 +22,14 @@ export default function NoteScreen() {
   const { createId } = usePlatform();
   const { id, taskId } = useLocalSearchParams();
   const isNew = id === "new";
-  const [blankNote] = useState(() => buildNewNote({ id: createId(), nowMs: Date.now(), taskId: taskId || null }));
-  const query = useServiceQuery(getNote, { noteId: isNew ? blankNote.id : id }, TOPICS);
-  const note = query.data ?? (isNew ? blankNote : null);
+  // Keeps the editor open for a note that has no row: a new one, or one whose text was erased.
+  const [fallbackNote, setFallbackNote] = useState(() =>
+    isNew ? buildNewNote({ id: createId(), nowMs: Date.now(), taskId: taskId || null }) : null,
+  );
+  const query = useServiceQuery(getNote, { noteId: isNew ? fallbackNote.id : id }, TOPICS);
+  const note = query.data ?? fallbackNote;
 
-  if (note) return <NoteEditor key={note.id} loadedNote={note} isNew={isNew} />;
+  if (note) return <NoteEditor key={note.id} loadedNote={note} isNew={isNew} onErase={setFallbackNote} />;
 
   return (
     <Screen>

@@ -9,8 +9,11 @@ import { useDiscardGuard } from "./useDiscardGuard";
 import { useLocale } from "./useLocale";
 import { useUndoableDelete } from "./useUndoableDelete";
 
-/** The state of the note editor. Besides the autosave, it saves when the app or the editor is left. */
-export function useNoteDraft(loadedNote) {
+/**
+ * The state of the note editor. Besides the autosave, it saves when the app or the editor is left. It calls
+ * onErase(loadedNote) when the text is erased, because the next save deletes the row.
+ */
+export function useNoteDraft(loadedNote, onErase) {
   const { t } = useLocale();
   const context = useServiceContext();
   const [store] = useState(() => createNoteDraftStore(context, loadedNote));
@@ -21,6 +24,10 @@ export function useNoteDraft(loadedNote) {
   // Leaving a note whose text was erased counts as a delete, so that Undo can bring the text back.
   const isErased = isBlankNote(note) && !isBlankNote(loadedNote);
   const allowExit = useDiscardGuard(note !== savedNote || isErased, isErased ? deleteWithUndo : saveDraft);
+
+  useEffect(() => {
+    if (isErased) onErase(loadedNote);
+  }, [isErased, onErase, loadedNote]);
 
   // A second editor of the same note, opened through its linked task, can change it while this one is hidden.
   useEffect(() => replaceNote(loadedNote), [replaceNote, loadedNote]);

@@ -119,6 +119,19 @@ describe("delete", () => {
 
     expect(await app.readCollection("notes")).toEqual([NOTE]);
   });
+
+  test("Undo restores an erased note after another screen covered its editor", async () => {
+    const app = await renderEditor({ title: "", taskId: "essay" });
+    await typeText("Note text", "");
+    await advanceTime(500);
+    await pressButton("Open task");
+    await pressButton("Back");
+    await pressButton("Back");
+
+    await pressButton("Undo");
+
+    expect(await app.readCollection("notes")).toMatchObject([{ body: "Ask about 4b" }]);
+  });
 });
 
 describe("the linked task", () => {

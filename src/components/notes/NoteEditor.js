@@ -18,10 +18,10 @@ import { NoteTaskLink } from "./NoteTaskLink";
 
 const TEXT_MARGIN = 20;
 
-export function NoteEditor({ loadedNote, isNew }) {
+export function NoteEditor({ loadedNote, isNew, onErase }) {
   const { t } = useLocale();
   const theme = useTheme();
-  const { note, editNote, ...draft } = useNoteDraft(loadedNote);
+  const { note, editNote, ...draft } = useNoteDraft(loadedNote, onErase);
   const [isColorSheetOpen, setIsColorSheetOpen] = useState(false);
   const bodyRef = useRef(null);
   const { container, primary } = getNoteTone(theme, note.color);
