@@ -3,6 +3,7 @@ import { loadAsync } from "expo-font";
 import { App } from "@/App";
 import { FONT_FAMILIES } from "@/theme/typography";
 import { cancelClickAfterDrag } from "./cancelClickAfterDrag";
+import { emulateReturnKey } from "./emulateReturnKey";
 import { createPreviewPlatform } from "./platform";
 import "./preview.css";
 
@@ -17,4 +18,5 @@ loadAsync({
 });
 
 cancelClickAfterDrag();
+emulateReturnKey();
 registerRootComponent(() => <App platform={platform} />);

@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { TitleInput } from "@/components/tasks/TitleInput";
 import { IconButton } from "@/components/ui/IconButton";
 import { InlineError } from "@/components/ui/InlineError";
 import { Screen } from "@/components/ui/Screen";
@@ -59,19 +60,16 @@ export function NoteEditor({ loadedNote, isNew, onErase }) {
         {!draft.hasSaveFailed && <InlineError message={draft.deleteErrorMessage} />}
       </View>
       <ScrollBody keyboardDismissMode="interactive" contentContainerStyle={styles.content}>
-        <TextInput
+        <TitleInput
           variant="figure"
           label={t("notes.editor.title")}
           placeholder={t("notes.editor.title")}
           value={note.title}
           maxLength={MAX_LENGTH.noteTitle}
           autoFocus={isNew}
-          multiline
-          scrollEnabled={false}
           enterKeyHint="next"
           submitBehavior="submit"
-          blurOnSubmit
-          onChangeText={(title) => editNote({ title: title.replace(/\n/g, " ") })}
+          onChangeText={(title) => editNote({ title })}
           onSubmitEditing={() => bodyRef.current.focus()}
         />
         <NoteTaskLink taskId={note.taskId} onChange={(taskId) => editNote({ taskId })} />

@@ -54,7 +54,6 @@ export function SubtaskSection({ subtaskDraft, scrollRef, onCheck }) {
             maxLength={MAX_LENGTH.subtaskTitle}
             enterKeyHint="done"
             submitBehavior="submit"
-            blurOnSubmit={false}
             value={newTitle}
             style={styles.addInput}
             onChangeText={setNewTitle}

@@ -6,7 +6,6 @@ export function TitleInput({ onChangeText, ...props }) {
     <TextInput
       multiline
       submitBehavior="blurAndSubmit"
-      blurOnSubmit
       scrollEnabled={false}
       enterKeyHint="done"
       onChangeText={(text) => onChangeText(text.replace(/[\r\n]+/g, " "))}

@@ -54,7 +54,6 @@ export function TodoEditorSheet({ todo, onClose }) {
         multiline
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
-        blurOnSubmit
         onChangeText={handleChangeText}
         onSubmitEditing={handleSave}
       />

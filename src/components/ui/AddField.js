@@ -37,7 +37,6 @@ export function AddField({ serviceFunction, label, submitLabel, value, setValue,
       errorMessage={addAction.errorMessage}
       enterKeyHint="done"
       submitBehavior="submit"
-      blurOnSubmit={false}
       onChangeText={handleChangeText}
       onBlur={handleBlur}
       onSubmitEditing={handleSubmit}
