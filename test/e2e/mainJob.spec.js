@@ -15,6 +15,7 @@ test("a planned task is focused on across a reload, and its session shows on the
   await page.getByLabel("Add subtask").pressSequentially("Collect sources\nOutline\nWrite\n");
   await pressButton("Start focus");
   await expect(page.getByRole("button", { name: "Pause" })).toBeVisible();
+  await page.waitForURL("/timer");
 
   await page.reload();
   await expect(page.getByRole("button", { name: "Pause" })).toBeVisible();
