@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useRef, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { NoteGrid } from "@/components/notes/NoteGrid";
@@ -11,6 +10,7 @@ import { SearchField } from "@/components/ui/SearchField";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { TabHeader } from "@/components/ui/TabHeader";
 import { MAX_LENGTH } from "@/domain/limits";
+import { openNote } from "@/hooks/navigation";
 import { useLocale } from "@/hooks/useLocale";
 import { useServiceQuery } from "@/hooks/useServiceQuery";
 import { countNotesAndTodos, createQuickNote } from "@/services/notes.service";
@@ -71,7 +71,7 @@ export default function NotesScreen() {
           setValue={setNoteText}
           onAdded={handleAdded}
         >
-          <IconButton icon="create-outline" label={t("notes.new")} onPress={() => router.navigate("/note/new")} />
+          <IconButton icon="create-outline" label={t("notes.new")} onPress={() => openNote({ id: "new" })} />
         </AddField>
       )}
       {mode === "search" && (

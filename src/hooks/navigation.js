@@ -15,3 +15,8 @@ export function openTab(href) {
 export function openTask(taskId) {
   router.navigate({ pathname: "/task/[id]", params: { id: taskId } });
 }
+
+/** params is { id }, or { id: "new", taskId } for a new note, which taskId optionally links to a task. */
+export function openNote(params) {
+  router.navigate({ pathname: "/note/[id]", params });
+}

@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { openNote } from "@/hooks/navigation";
 import { useLocale } from "@/hooks/useLocale";
 import { useTheme } from "@/hooks/useTheme";
 import { CARD_GAP } from "@/theme/metrics";
@@ -22,7 +22,7 @@ export const NoteCard = memo(function NoteCardContent(props) {
       aria-label={labelParts.filter(Boolean).join(", ")}
       accessibilityHint={t("notes.cardHint")}
       style={styles.cell}
-      onPress={() => router.navigate({ pathname: "/note/[id]", params: { id } })}
+      onPress={() => openNote({ id })}
       onLongPress={() => onShowActions(id)}
     >
       <Card style={[styles.card, { backgroundColor: container }]}>

@@ -1,6 +1,6 @@
-import { router } from "expo-router";
 import { Button } from "@/components/ui/Button";
 import { EmptyView } from "@/components/ui/EmptyView";
+import { openNote } from "@/hooks/navigation";
 import { useLocale } from "@/hooks/useLocale";
 
 export function NotesEmptyView({ searchText }) {
@@ -19,7 +19,7 @@ export function NotesEmptyView({ searchText }) {
 
   return (
     <EmptyView icon="document-text" title={t("notes.empty.title")} message={t("notes.empty.message")}>
-      <Button icon="create-outline" label={t("notes.empty.action")} onPress={() => router.navigate("/note/new")} />
+      <Button icon="create-outline" label={t("notes.empty.action")} onPress={() => openNote({ id: "new" })} />
     </EmptyView>
   );
 }

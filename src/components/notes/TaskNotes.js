@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { RowGroup } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
@@ -7,6 +6,7 @@ import { QueryView } from "@/components/ui/QueryView";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { openNote } from "@/hooks/navigation";
 import { useLocale } from "@/hooks/useLocale";
 import { useServiceQuery } from "@/hooks/useServiceQuery";
 import { useTheme } from "@/hooks/useTheme";
@@ -55,10 +55,6 @@ function NoteRow({ note }) {
       <Icon name="chevron-forward" size={17} />
     </Touchable>
   );
-}
-
-function openNote(params) {
-  router.navigate({ pathname: "/note/[id]", params });
 }
 
 const styles = StyleSheet.create({
