@@ -64,6 +64,17 @@ describe("the category picker", () => {
     expect(await app.readCollection("tasks")).toMatchObject([{ categoryId: "history" }]);
   });
 
+  test("asks before Manage categories discards a typed name", async () => {
+    await renderApp({ url: "/task/new" });
+    await pressButton(/Category/);
+    await typeText("New category", "Phys");
+
+    await pressButton("Manage categories");
+    await pressButton("Keep editing");
+
+    expect(screen.getByLabelText("New category")).toHaveDisplayValue("Phys");
+  });
+
   test("leaves the task editor able to save after its category is deleted", async () => {
     const app = await renderApp({ url: "/task/essay", data: DATA });
     await typeText("Title", "Final essay");

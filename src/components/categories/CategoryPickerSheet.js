@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { ChoiceList } from "@/components/ui/ChoiceSheet";
 import { MAX_LENGTH } from "@/domain/limits";
 import { useAppStore } from "@/hooks/useApp";
+import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
 import { useLocale } from "@/hooks/useLocale";
 import { useTheme } from "@/hooks/useTheme";
 import { findOrCreateCategory } from "@/services/categories.service";
@@ -15,7 +16,9 @@ export function CategoryPickerSheet({ categoryId, onSelect, onClose }) {
   const { t } = useLocale();
   const { colors, getHexTone } = useTheme();
   const categories = useAppStore("categories", (state) => state.categories);
+  const confirmDiscard = useDiscardConfirmation();
   const [newName, setNewName] = useState("");
+  const hasUnsavedChanges = newName !== "";
   const options = [
     { value: null, label: t("categories.none"), dotColor: colors.border },
     ...categories.map(({ id, name, color }) => ({ value: id, label: name, dotColor: getHexTone(color).primary })),
@@ -26,13 +29,15 @@ export function CategoryPickerSheet({ categoryId, onSelect, onClose }) {
     onSelect(selectedId);
   }
 
-  function handleManage() {
+  async function handleManage() {
+    if (hasUnsavedChanges && !(await confirmDiscard())) return;
+
     onClose();
     router.navigate("/categories");
   }
 
   return (
-    <BottomSheet title={t("categories.pickerTitle")} hasUnsavedChanges={newName !== ""} onClose={onClose}>
+    <BottomSheet title={t("categories.pickerTitle")} hasUnsavedChanges={hasUnsavedChanges} onClose={onClose}>
       {/* Above the list, so that the keyboard cannot push it out of view however many categories there are. */}
       <AddField
         serviceFunction={findOrCreateCategory}
