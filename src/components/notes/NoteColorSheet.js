@@ -3,10 +3,12 @@ import { ChoiceSheet } from "@/components/ui/ChoiceSheet";
 import { SwatchPicker } from "@/components/ui/SwatchPicker";
 import { DEFAULT_NOTE_COLOR } from "@/domain/notes";
 import { useLocale } from "@/hooks/useLocale";
+import { useTheme } from "@/hooks/useTheme";
 import { resolveNoteColor } from "./noteAppearance";
 
 export function NoteColorSheet({ color, onSelect, onClose }) {
   const { t } = useLocale();
+  const { colors } = useTheme();
 
   function handleSelectAccent(accent) {
     onClose();
@@ -16,7 +18,7 @@ export function NoteColorSheet({ color, onSelect, onClose }) {
   return (
     <ChoiceSheet
       title={t("notes.editor.color")}
-      options={[{ value: DEFAULT_NOTE_COLOR, label: t("notes.editor.noColor") }]}
+      options={[{ value: DEFAULT_NOTE_COLOR, label: t("notes.editor.noColor"), dotColor: colors.border }]}
       value={resolveNoteColor(color)}
       onSelect={onSelect}
       onClose={onClose}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/Card";
@@ -14,9 +14,12 @@ import { useLocale } from "@/hooks/useLocale";
 import { updateSettings } from "@/services/settings.service";
 
 const PRESET_MINUTES = [30, 60, 90, 120, 180, 240];
+/** Three equal columns, and fewer with large text. */
+const PRESET_WIDTH_PERCENT = 30;
 
 export function DailyGoalSheet({ onClose }) {
   const { t, formatDuration, formatMinutes } = useLocale();
+  const { fontScale } = useWindowDimensions();
   const { dailyGoalMin } = useSettings();
   const updateAction = useAction(updateSettings);
   const saveGoal = (minutes) => updateAction.run({ dailyGoalMin: minutes });
@@ -49,7 +52,7 @@ export function DailyGoalSheet({ onClose }) {
             key={minutes}
             label={formatMinutes(minutes)}
             isSelected={minutes === dailyGoalMin}
-            style={styles.preset}
+            style={[styles.preset, { flexBasis: `${PRESET_WIDTH_PERCENT * fontScale}%` }]}
             onPress={() => saveGoal(minutes)}
           />
         ))}
@@ -63,5 +66,5 @@ export function DailyGoalSheet({ onClose }) {
 const styles = StyleSheet.create({
   summary: { gap: 2, padding: 16 },
   presets: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
-  preset: { flexGrow: 1, minWidth: "30%", justifyContent: "center" },
+  preset: { flexGrow: 1, justifyContent: "center" },
 });

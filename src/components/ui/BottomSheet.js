@@ -105,6 +105,6 @@ const createStyles = (colors) =>
       opacity: 0.4,
     },
     header: { flexDirection: "row", alignItems: "center", paddingLeft: 20, paddingRight: 6, paddingBottom: 4 },
-    title: { flex: 1 },
+    title: { flex: 1, paddingVertical: 8 },
     content: { gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
   });
