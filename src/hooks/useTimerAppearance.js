@@ -1,7 +1,5 @@
-import { useWindowDimensions } from "react-native";
 import { useSettings } from "./useApp";
 
-const COMPACT_WINDOW_HEIGHT = 700;
 const ACCENTS_NEAR_TEAL = ["green", "teal", "sky"];
 
 /** Returns the key of a phase's tone: the accent for focus, and a clearly different color for a break. */
@@ -9,9 +7,4 @@ export function usePhaseTone(phase) {
   const { accent } = useSettings();
   if (phase === "focus") return "accent";
   return ACCENTS_NEAR_TEAL.includes(accent) ? "violet" : "teal";
-}
-
-/** True on a short screen, where the controls shrink to leave room for the dial. */
-export function useIsCompactHeight() {
-  return useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
 }

@@ -9,8 +9,8 @@ import { Tag } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useAppStore } from "@/hooks/useApp";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useLocale } from "@/hooks/useLocale";
-import { useIsCompactHeight } from "@/hooks/useTimerAppearance";
 import { TOUCH_TARGET } from "@/theme/metrics";
 
 /** onSelect receives a task id, or null for no task. */

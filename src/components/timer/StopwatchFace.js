@@ -2,8 +2,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { isStopwatchRunning } from "@/domain/stopwatch";
 import { useStopwatchSweep } from "@/hooks/useDialProgress";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useLocale } from "@/hooks/useLocale";
-import { useIsCompactHeight } from "@/hooks/useTimerAppearance";
 import { Dial } from "./Dial";
 import { StopwatchDigits } from "./StopwatchDigits";
 

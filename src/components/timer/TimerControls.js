@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useStyles, useTheme } from "@/hooks/useTheme";
-import { useIsCompactHeight } from "@/hooks/useTimerAppearance";
 import { RADIUS } from "@/theme/metrics";
 
 /** Three labels share one row, so each shrinks to fit instead of breaking inside its only word. */
