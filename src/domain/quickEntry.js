@@ -3,6 +3,8 @@ import { MAX_LENGTH } from "./limits";
 import { parseDuePhrase } from "./quickEntryDate";
 
 const MAX_PHRASE_WORDS = 7;
+/** Precedes a token, as in "Essay fri", "Essay, fri" and "Essay - fri". */
+const TRAILING_SEPARATOR = /(?:,| [-–—])?\s+$/;
 
 const PRIORITY_BY_TOKEN = new Map([
   ["!low", "low"],
@@ -47,7 +49,8 @@ export function findQuickEntryTokens(text, options) {
 /** Returns text without tokens, which are in text order. */
 export function removeTokens(text, tokens) {
   return tokens.reduceRight(
-    (result, token) => result.slice(0, token.index).trimEnd() + result.slice(token.index + token.text.length),
+    (result, token) =>
+      result.slice(0, token.index).replace(TRAILING_SEPARATOR, "") + result.slice(token.index + token.text.length),
     text,
   );
 }

@@ -94,6 +94,8 @@ test.each([
   ["fr", "aujourd’hui", "2027-01-14T23:59"],
   ["fr", "vendredi", "2027-01-15T23:59"],
   ["fr", "demain 8h30", "2027-01-15T08:30"],
+  ["fr", "vendredi à minuit", "2027-01-15T23:59"],
+  ["fr", "demain soir", "2027-01-15T18:00"],
   ["fr", "pour le 12 février à 9h", "2027-02-12T09:00"],
   ["fr", "le 12/02", "2027-02-12T23:59"],
   ["fr", "avant 17h", "2027-01-14T17:00"],
@@ -103,6 +105,10 @@ test.each([
     title: "Problem set 6",
     dueAt: toTimestamp(localDateTime),
   });
+});
+
+test.each(["Essay, due fri", "Essay - fri"])("the separator in %s leaves the title with the date", (text) => {
+  expect(parseTitle(text).title).toBe("Essay");
 });
 
 test("a numeric date is day first outside the United States", () => {
@@ -142,4 +148,15 @@ test.each([
 
 test("a second value for one field stays in the title", () => {
   expect(parseTitle("Essay on Le Mans 24h 2h").title).toBe("Essay on Le Mans 24h");
+});
+
+test("importing the module does not load chrono-node", () => {
+  const loadModule = jest.fn();
+  jest.resetModules();
+  jest.doMock("chrono-node/en", loadModule);
+
+  require("@/domain/quickEntry");
+
+  jest.dontMock("chrono-node/en");
+  expect(loadModule).not.toHaveBeenCalled();
 });
