@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { findQuickEntryTokens } from "@/domain/quickEntry";
+import { findQuickEntryTokens, removeTokens } from "@/domain/quickEntry";
 import { useAppStore, usePlatform } from "./useApp";
 import { useLocale } from "./useLocale";
 
@@ -11,13 +11,22 @@ export function useQuickEntry(text, nowMs) {
   const categories = useAppStore("categories", (state) => state.categories);
   const [ignoredTexts, setIgnoredTexts] = useState([]);
 
-  const tokens = useMemo(
-    () => findQuickEntryTokens(text, { categories, language, regionCode, nowMs }),
-    [text, categories, language, regionCode, nowMs],
+  const options = useMemo(
+    () => ({ categories, language, regionCode, nowMs }),
+    [categories, language, regionCode, nowMs],
   );
+  const allTokens = useMemo(() => findQuickEntryTokens(text, options), [text, options]);
+  const tokens = allTokens.filter((token) => !ignoredTexts.includes(token.text));
 
-  return {
-    tokens: tokens.filter((token) => !ignoredTexts.includes(token.text)),
-    ignoreToken: (token) => setIgnoredTexts([...ignoredTexts, token.text]),
-  };
+  /** Returns text without deletedTokens. Plain words that become trailing as a result stay plain. */
+  function deleteTokens(deletedTokens) {
+    const nextText = removeTokens(text, deletedTokens);
+    const plainTexts = findQuickEntryTokens(nextText, options)
+      .map((token) => token.text)
+      .filter((tokenText) => !tokens.some((token) => token.text === tokenText));
+    setIgnoredTexts(plainTexts);
+    return nextText;
+  }
+
+  return { tokens, deleteTokens, ignoreToken: (token) => setIgnoredTexts([...ignoredTexts, token.text]) };
 }

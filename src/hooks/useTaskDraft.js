@@ -10,16 +10,13 @@ import { useQuickEntry } from "./useQuickEntry";
 export function useTaskDraft(task, { hasQuickEntry, nowMs }) {
   const [changes, setChanges] = useState({});
   const titleText = changes.title ?? task.title;
-  const { tokens, ignoreToken } = useQuickEntry(hasQuickEntry ? titleText : "", nowMs);
+  const { tokens, deleteTokens, ignoreToken } = useQuickEntry(hasQuickEntry ? titleText : "", nowMs);
 
   /** A value chosen with a control replaces the words in the title that set the same field. */
   function updateFields(values) {
     const replacedTokens = tokens.filter(({ field }) => (field === "categoryName" ? "categoryId" : field) in values);
-    setChanges((previousChanges) => ({
-      ...previousChanges,
-      ...(replacedTokens.length > 0 && { title: removeTokens(titleText, replacedTokens) }),
-      ...values,
-    }));
+    const titleChange = replacedTokens.length > 0 && { title: deleteTokens(replacedTokens) };
+    setChanges((previousChanges) => ({ ...previousChanges, ...titleChange, ...values }));
   }
 
   const fields = {

@@ -247,6 +247,17 @@ describe("quick entry", () => {
     expect(await app.readCollection("tasks")).toMatchObject([{ title: "Essay draft", priority: "low" }]);
   });
 
+  test("choosing an estimate leaves an earlier duration in the title", async () => {
+    const app = await renderNewTask();
+    await typeText("Title", "Essay on Le Mans 24h 2h");
+
+    await pressButton(/^Estimate/);
+    await pressButton("30 min");
+    await pressButton("Save");
+
+    expect(await app.readCollection("tasks")).toMatchObject([{ title: "Essay on Le Mans 24h", estimateMin: 30 }]);
+  });
+
   test("the title of a stored task is not parsed", async () => {
     const app = await renderEssay({ title: "Essay on Black Friday" });
 
