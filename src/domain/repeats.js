@@ -1,5 +1,6 @@
 import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
+import { endOfDay } from "date-fns/endOfDay";
 import { toDateOnlyDueAt } from "./tasks";
 import { toTimestamp } from "./time";
 import { getWeekdayIndex, hasWeekday } from "./weekdays";
@@ -9,7 +10,8 @@ import { getWeekdayIndex, hasWeekday } from "./weekdays";
  * repeatAnchorAt, so a short month or a daylight saving gap shifts only the occurrence that falls in it.
  */
 export function getNextDueAt(task, nowMs) {
-  const afterMs = Math.max(nowMs, Date.parse(task.dueAt));
+  // After a time zone change, the anchor's time of day can be later than that of dueAt, on the same day.
+  const afterMs = Math.max(nowMs, endOfDay(task.dueAt));
 
   for (let index = 0; ; index++) {
     const candidate = getCandidate(task, index);

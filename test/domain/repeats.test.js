@@ -30,6 +30,17 @@ test("a time that daylight saving skips returns on the following day", () => {
   expect(getNextDueAt(task, Date.now())).toBe(toTimestamp("2027-03-29T02:30"));
 });
 
+test("after a move to a time zone with no summer time, a daily task is not repeated on its own day", () => {
+  const task = buildTask({
+    repeatRule: "daily",
+    repeatAnchorAt: toTimestamp("2027-01-14T09:00"),
+    dueAt: toTimestamp("2027-07-01T09:00"),
+  });
+  setTimeZone("Asia/Tokyo");
+
+  expect(getNextDueAt(task, Date.now())).toBe(toTimestamp("2027-07-02T17:00"));
+});
+
 test.each([
   ["daily", 0, "2027-01-14T23:59"],
   ["weekly", MONDAY_AND_WEDNESDAY, "2027-01-18T23:59"],
