@@ -1,6 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { startOfDay } from "date-fns/startOfDay";
+import { isPastDue } from "./tasks";
 import { MINUTE_MS, toWholeMinutes } from "./time";
 
 // A budget is { dailyGoalMin, studiedMin }: the daily goal, and the minutes already studied today.
@@ -19,7 +20,7 @@ export function getRemainingMinutes({ estimateMin, loggedSec }) {
 export function getWorkWindow(dueAt, nowMs) {
   const getMinutesUntil = (instant) => Math.floor((instant - nowMs) / MINUTE_MS);
   const clockMin = getMinutesUntil(startOfDay(addDays(nowMs, 1)));
-  if (dueAt === null || Date.parse(dueAt) < nowMs) return { clockMin, laterDayCount: Infinity };
+  if (dueAt === null || isPastDue(dueAt, nowMs)) return { clockMin, laterDayCount: Infinity };
 
   const dueDate = new Date(dueAt);
   const dueDayIndex = differenceInCalendarDays(dueDate, nowMs);

@@ -1,5 +1,6 @@
-import { toDateOnlyDueAt } from "./tasks";
-import { MINUTE_MS, toTimestamp } from "./time";
+import { endOfDay } from "date-fns/endOfDay";
+import { isPastDue } from "./tasks";
+import { toTimestamp } from "./time";
 
 /** A null categoryId or priority matches every task. */
 export const DEFAULT_TASK_FILTERS = { categoryId: null, priority: null, isCompleted: false };
@@ -13,15 +14,14 @@ export function filterTasks(tasks, { categoryId, priority }) {
 
 /** Returns the tasks of each group, in display order. A group keeps the order of tasks. */
 export function groupTasksByDueDate(tasks, nowMs) {
-  const now = toTimestamp(nowMs);
-  const midnight = toTimestamp(Date.parse(toDateOnlyDueAt(nowMs)) + MINUTE_MS);
+  const todayEndsAt = toTimestamp(endOfDay(nowMs));
   const groups = { overdue: [], today: [], upcoming: [], noDate: [], completed: [] };
 
   for (const task of tasks) {
     if (task.status === "done") groups.completed.push(task);
     else if (task.dueAt === null) groups.noDate.push(task);
-    else if (task.dueAt <= now) groups.overdue.push(task);
-    else if (task.dueAt < midnight) groups.today.push(task);
+    else if (isPastDue(task.dueAt, nowMs)) groups.overdue.push(task);
+    else if (task.dueAt <= todayEndsAt) groups.today.push(task);
     else groups.upcoming.push(task);
   }
   return groups;

@@ -66,6 +66,10 @@ export function toDateOnlyDueAt(instant) {
   return toTimestamp(new Date(instant).setHours(23, 59, 0, 0));
 }
 
+export function isPastDue(dueAt, nowMs) {
+  return dueAt !== null && Date.parse(dueAt) <= nowMs;
+}
+
 /** Orders by dueAt with undated tasks last, then by descending priority, then by creation. */
 export function compareTasks(first, second) {
   return (

@@ -56,8 +56,8 @@ function getUsableMinutes({ nowMin, dailyGoalMin, studiedMin }, dayIndex, dueMin
 function hasFeasibleAllocation(scenario) {
   const sumEstimates = (tasks) => tasks.reduce((total, task) => total + task.estimateMin, 0);
   const datedTasks = scenario.tasks.filter((task) => task.dueMin !== null);
-  const overdueMin = sumEstimates(datedTasks.filter((task) => task.dueMin < scenario.nowMin));
-  const upcomingTasks = datedTasks.filter((task) => task.dueMin >= scenario.nowMin);
+  const overdueMin = sumEstimates(datedTasks.filter((task) => task.dueMin <= scenario.nowMin));
+  const upcomingTasks = datedTasks.filter((task) => task.dueMin > scenario.nowMin);
 
   for (let mask = 1; mask < 2 ** upcomingTasks.length; mask++) {
     const subset = upcomingTasks.filter((_, index) => mask & (1 << index));
@@ -82,7 +82,7 @@ test("no work is planned after an upcoming deadline", () => {
       let endMin = 0;
       for (const { task, minutes } of items) {
         endMin += minutes;
-        const isUpcoming = task.dueMin !== null && task.dueMin >= scenario.nowMin;
+        const isUpcoming = task.dueMin !== null && task.dueMin > scenario.nowMin;
         if (isUpcoming) expect(endMin).toBeLessThanOrEqual(getUsableMinutes(scenario, dayIndex, task.dueMin));
       }
     });

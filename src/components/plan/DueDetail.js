@@ -1,11 +1,12 @@
 import { isSameDay } from "date-fns/isSameDay";
 import { Text } from "@/components/ui/Text";
+import { isPastDue } from "@/domain/tasks";
 import { useLocale } from "@/hooks/useLocale";
 
 /** Renders "45 min · due Mon", where prefix is "45 min". Either part may be absent. */
 export function DueDetail({ prefix, dueAt, nowMs }) {
   const { t, formatShortDay, formatTime } = useLocale();
-  const isOverdue = dueAt !== null && Date.parse(dueAt) < nowMs;
+  const isOverdue = isPastDue(dueAt, nowMs);
 
   function formatDue() {
     if (isOverdue) return t("plan.overdue");
