@@ -1,10 +1,9 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { CategoryTag } from "@/components/tasks/CategoryTag";
-import { Icon } from "@/components/ui/Icon";
+import { IconLabel } from "@/components/tasks/IconLabel";
 import { IconButton } from "@/components/ui/IconButton";
 import { Tag } from "@/components/ui/Tag";
-import { Text } from "@/components/ui/Text";
 import { useLocale } from "@/hooks/useLocale";
 import { CARD_GAP } from "@/theme/metrics";
 import { DueDetail } from "./DueDetail";
@@ -56,12 +55,7 @@ export const ShortfallRow = memo(function ShortfallRow({ task, shortMin, isFirst
 function Deadline({ label, shortMin }) {
   return (
     <>
-      <View style={styles.deadline}>
-        <Icon name="flag" size={13} color="primary" />
-        <Text variant="detail" color="textSecondary" style={styles.deadlineLabel}>
-          {label}
-        </Text>
-      </View>
+      <IconLabel icon="flag" iconColor="primary" text={label} />
       <ShortfallTag shortMin={shortMin} />
     </>
   );
@@ -73,8 +67,4 @@ function ShortfallTag({ shortMin }) {
   return shortMin ? <Tag tone="amber" label={t("plan.shortfall.tag", { duration: formatMinutes(shortMin) })} /> : null;
 }
 
-const styles = StyleSheet.create({
-  firstShortfall: { marginTop: CARD_GAP },
-  deadline: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 4 },
-  deadlineLabel: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ firstShortfall: { marginTop: CARD_GAP } });

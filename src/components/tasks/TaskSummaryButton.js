@@ -1,12 +1,12 @@
 import { isSameDay } from "date-fns/isSameDay";
 import { StyleSheet, View } from "react-native";
-import { Icon } from "@/components/ui/Icon";
 import { Tag } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { toWholeMinutes } from "@/domain/time";
 import { useAppStore } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
+import { IconLabel } from "./IconLabel";
 import { TaskTitle } from "./TaskTitle";
 
 /** The title, date and details of a list row. */
@@ -48,14 +48,7 @@ export function TaskSummaryButton({ task, isOverdue, todayMs, ...touchableProps 
         <View style={styles.details}>
           {category && <Tag label={category.name} hexColor={category.color} />}
           {details.map(({ icon, text }) => (
-            <View key={icon} style={styles.detail}>
-              <Icon name={icon} size={14} />
-              {text && (
-                <Text variant="detail" color="textSecondary">
-                  {text}
-                </Text>
-              )}
-            </View>
+            <IconLabel key={icon} icon={icon} text={text} />
           ))}
         </View>
       )}
@@ -91,5 +84,4 @@ const styles = StyleSheet.create({
   doneTitle: { textDecorationLine: "line-through" },
   date: { marginLeft: 8, marginTop: 2 },
   details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 10, rowGap: 4 },
-  detail: { flexDirection: "row", alignItems: "center", gap: 3 },
 });
