@@ -65,9 +65,17 @@ test("first task", async ({ page, t, openApp, captureScreen }) => {
   await captureScreen("tasks-first-quick-entry");
   await clickButton(page, t("tasks.fields.reminder"));
   await page.getByRole("radio", { name: t("tasks.reminder.atDueTime") }).click();
+  await page.getByRole("button", { name: t("common.openSettings") }).scrollIntoViewIfNeeded();
   await captureScreen("tasks-first-reminder-blocked");
+  await clickButton(page, t("tasks.fields.reminder"));
+  await page.getByRole("radio", { name: t("tasks.reminder.daysBefore", { count: 2 }) }).click();
+  await page.getByText(t("tasks.reminder.pastMessage")).scrollIntoViewIfNeeded();
+  await captureScreen("tasks-first-reminder-passed");
 
   await clickButton(page, t("common.save"));
+  await clickButton(page, t("tasks.groups.completed"));
+  await captureScreen("tasks-first-none-completed");
+  await clickButton(page, t("tasks.groups.completed"));
   await page.getByRole("checkbox", { name: "Essay draft" }).click();
   await page.getByText(t("tasks.allDone.title")).waitFor();
   await captureScreen("tasks-first-all-done");
