@@ -85,7 +85,7 @@ function NextTask({ task, plannedMin }) {
 
   return (
     <View style={styles.nextTask}>
-      <Text variant="detail" color="textSecondary" numberOfLines={2} style={styles.title}>
+      <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.title}>
         {task ? t("plan.goal.next", { title: task.title }) : t("plan.goal.noTasks")}
       </Text>
       {plannedMin > 0 && <IconLabel icon="timer-outline" text={formatMinutes(plannedMin)} />}

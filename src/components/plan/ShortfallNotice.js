@@ -4,10 +4,13 @@ import { Button } from "@/components/ui/Button";
 import { InlineError } from "@/components/ui/InlineError";
 import { Notice } from "@/components/ui/Notice";
 import { sumMinutes } from "@/domain/studyPlan";
+import { truncateEnd } from "@/domain/truncation";
 import { useAction } from "@/hooks/useAction";
 import { useLocale } from "@/hooks/useLocale";
 import { useUndoSnackbar } from "@/hooks/useUndoSnackbar";
 import { updateSettings } from "@/services/settings.service";
+
+const MAX_TITLE_LENGTH = 44;
 
 /** Reports the work that does not fit, and offers the smallest daily goal that would fit it. */
 export function ShortfallNotice({ plan: { shortfalls, suggestedGoalMin }, dailyGoalMin, nowMs }) {
@@ -22,6 +25,7 @@ export function ShortfallNotice({ plan: { shortfalls, suggestedGoalMin }, dailyG
   }
 
   const [{ task }] = shortfalls;
+  const title = truncateEnd(task.title, MAX_TITLE_LENGTH);
   const count = shortfalls.length;
   const cause = t("plan.shortfall.cause", { count, dailyGoalMin, due: formatDeadline(task.dueAt, nowMs, locale) });
   const remedy = t(suggestedGoalMin ? "plan.shortfall.goalFits" : "plan.shortfall.noGoalFits", { suggestedGoalMin });
@@ -31,7 +35,7 @@ export function ShortfallNotice({ plan: { shortfalls, suggestedGoalMin }, dailyG
       <Notice
         icon="warning"
         tone="amber"
-        title={t("plan.shortfall.title", { count, title: task.title, duration: formatMinutes(sumMinutes(shortfalls)) })}
+        title={t("plan.shortfall.title", { count, title, duration: formatMinutes(sumMinutes(shortfalls)) })}
         message={`${cause} ${remedy}`}
       >
         {suggestedGoalMin && (
