@@ -27,6 +27,7 @@ test("task list", async ({ page, t, openApp, captureScreen }) => {
 
 test("task editor", async ({ page, t, openApp, captureScreen }) => {
   await openApp("/task/essay", { hasSampleData: true });
+  await page.getByText("Essay thesis").waitFor();
   await captureScreen("tasks-editor");
 
   for (const field of ["due", "reminder", "estimate", "repeat"]) {
