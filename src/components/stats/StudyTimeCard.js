@@ -1,16 +1,13 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg from "react-native-svg";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { getDailyAverageSeconds } from "@/domain/stats";
 import { useSettings } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
 import { BarChart } from "./BarChart";
-import { GoalLine } from "./BarPlot";
 import { buildChartBars, formatChartValue } from "./chartBars";
-
-const LEGEND_LINE_WIDTH = 15;
+import { GoalLine } from "./GoalLine";
 
 /** The chart of study time per day. Its headline is the period's average, or the value of the selected bar. */
 export function StudyTimeCard({ stats }) {
@@ -34,9 +31,7 @@ export function StudyTimeCard({ stats }) {
         <View style={styles.headline}>
           <Text variant="title">{headline.value}</Text>
           <View style={styles.legend}>
-            <Svg width={LEGEND_LINE_WIDTH} height={2}>
-              <GoalLine y={1} width={LEGEND_LINE_WIDTH} />
-            </Svg>
+            <GoalLine style={styles.legendLine} />
             <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.3}>
               {t("stats.chart.goal", { goal: dailyGoalMin })}
             </Text>
@@ -54,4 +49,5 @@ export function StudyTimeCard({ stats }) {
 const styles = StyleSheet.create({
   headline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
   legend: { flexDirection: "row", alignItems: "center", gap: 5 },
+  legendLine: { width: 15 },
 });
