@@ -84,5 +84,6 @@ test("stopwatch", async ({ page, t, openApp, captureScreen }) => {
   await captureScreen("timer-stopwatch-save");
 
   await pressButton(page, t("common.save"));
+  await page.getByText(t("timer.saved.goalReached")).waitFor();
   await captureScreen("timer-stopwatch-saved");
 });
