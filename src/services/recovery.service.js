@@ -4,7 +4,7 @@ import { closeContext, openContext } from "./context.service";
 import { createProgressReporter, replaceData } from "./import.service";
 
 /**
- * Archives a database that does not open and writes backup to a new one. progressOptions is { signal, onProgress },
+ * Archives a damaged, closed database and writes backup to a new one. progressOptions is { signal, onProgress },
  * as in importBackup.
  */
 export async function recoverDatabase(platform, backup, progressOptions = {}) {

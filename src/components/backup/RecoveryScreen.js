@@ -15,7 +15,7 @@ import { ImportStep } from "./ImportStep";
 import { SnapshotList } from "./SnapshotList";
 
 /**
- * Rebuilds a database that does not open from a snapshot or a backup file. It renders outside the router, so a Modal
+ * Rebuilds a damaged database from a snapshot or a backup file. It renders outside the router, so a Modal
  * gives it Android's Back.
  */
 export function RecoveryScreen({ platform, onRecovered, onClose }) {
