@@ -1,7 +1,7 @@
 import { I18n } from "i18n-js";
 import { createFormatters } from "./formatters";
-import en from "./locales/en";
-import fr from "./locales/fr";
+import en from "./locales/en.json";
+import fr from "./locales/fr.json";
 
 const TRANSLATIONS = { en, fr };
 

@@ -1,6 +1,6 @@
 import { createLocale } from "@/i18n";
-import en from "@/i18n/locales/en";
-import fr from "@/i18n/locales/fr";
+import en from "@/i18n/locales/en.json";
+import fr from "@/i18n/locales/fr.json";
 
 const DEVICE_LOCALE = { languageCodes: ["en"], regionCode: "GB", uses24HourClock: false };
 
