@@ -6,6 +6,8 @@ const sharedConfig = {
     "^chrono-node/fr$": require.resolve("chrono-node/fr"),
   },
   modulePathIgnorePatterns: ["<rootDir>/dev/dist"],
+  // A lookup of a global is slow in Jest's sandbox, and React makes several for each element.
+  sandboxInjectedGlobals: ["Array", "Error", "JSON", "Map", "Math", "Object", "Set", "Symbol"],
   testEnvironment: "<rootDir>/test/helpers/TimeZoneEnvironment.js",
 };
 

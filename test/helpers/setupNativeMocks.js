@@ -17,6 +17,9 @@ jest.mock("react-native-keyboard-controller", () => {
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
 
+// React captures a stack for each element, which at Jest's 100 frames takes a sixth of a screen test.
+Error.stackTraceLimit = 10;
+
 // The app logs a failed write. A failure that the test injected is expected, so it stays out of the output.
 const printWarning = console.warn;
 console.warn = (...args) => {
