@@ -12,17 +12,21 @@ import { useServiceContext } from "./useApp";
  */
 export function useServiceQuery(serviceFunction, params, topics) {
   const context = useServiceContext();
-  const [state, setState] = useState({ data: undefined, error: null });
+  const [data, setData] = useState(undefined);
+  const [error, setError] = useState(null);
   const latestRequestId = useRef(0);
   const serializedParams = JSON.stringify(params);
 
   const reload = useCallback(async () => {
     const requestId = ++latestRequestId.current;
     try {
-      const data = await serviceFunction(context, JSON.parse(serializedParams));
-      if (requestId === latestRequestId.current) setState({ data, error: null });
-    } catch (error) {
-      if (requestId === latestRequestId.current) setState(({ data }) => ({ data, error }));
+      const result = await serviceFunction(context, JSON.parse(serializedParams));
+      if (requestId !== latestRequestId.current) return;
+
+      setData(result);
+      setError(null);
+    } catch (caughtError) {
+      if (requestId === latestRequestId.current) setError(caughtError);
     }
   }, [context, serviceFunction, serializedParams]);
 
@@ -33,5 +37,5 @@ export function useServiceQuery(serviceFunction, params, topics) {
     }, [context, topics, reload]),
   );
 
-  return { ...state, reload };
+  return { data, error, reload };
 }

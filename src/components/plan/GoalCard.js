@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { IconLabel } from "@/components/tasks/IconLabel";
 import { Card } from "@/components/ui/Card";
@@ -20,7 +21,7 @@ import { useTheme } from "@/hooks/useTheme";
 const COMPACT_WINDOW_WIDTH = 360;
 
 /** Today's minutes against the goal, and the task to focus on next. The card opens the study plan. */
-export function GoalCard() {
+export const GoalCard = memo(function GoalCardContent() {
   const { t } = useLocale();
   const { colors } = useTheme();
   const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
@@ -77,7 +78,7 @@ export function GoalCard() {
       <InlineError message={errorMessage} />
     </View>
   );
-}
+});
 
 /** The minutes move below a title that leaves no room for them. */
 function NextTask({ task, plannedMin }) {
