@@ -1,17 +1,16 @@
 import { router, useIsFocused } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
-import { NoAlarmScreen } from "@/components/alarms/NoAlarmScreen";
 import { RingView } from "@/components/alarms/RingView";
 import { AppearanceProvider } from "@/components/shell/AppearanceProvider";
+import { NotFoundView } from "@/components/ui/NotFoundView";
+import { Screen } from "@/components/ui/Screen";
 import { ScreenFrame } from "@/components/ui/ScreenFrame";
 import { closeScreen } from "@/hooks/navigation";
 import { useAppStore, useSettings } from "@/hooks/useApp";
-import { useLocale } from "@/hooks/useLocale";
 
 /** Shows the oldest ringing alarm. The route takes no parameters, so a link cannot make anything ring. */
 export default function RingScreen() {
-  const { t } = useLocale();
   const { accent } = useSettings();
   const isFocused = useIsFocused();
   const ring = useAppStore("ring", (state) => state.rings[0]);
@@ -27,7 +26,13 @@ export default function RingScreen() {
     if (!isRinging && isFocused && hasRung) closeScreen("/alarms");
   }, [isRinging, isFocused, hasRung]);
 
-  if (!hasRung) return <NoAlarmScreen title={t("ring.idle.title")} message={t("ring.idle.message")} />;
+  if (!hasRung) {
+    return (
+      <Screen>
+        <NotFoundView icon="alarm" textKey="ring.idle" tabName="alarms" />
+      </Screen>
+    );
+  }
 
   return (
     // Always dark, because it often lights up a dark room.

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { AlarmEditor } from "@/components/alarms/AlarmEditor";
-import { NoAlarmScreen } from "@/components/alarms/NoAlarmScreen";
+import { NotFoundView } from "@/components/ui/NotFoundView";
+import { Screen } from "@/components/ui/Screen";
+import { StackHeader } from "@/components/ui/StackHeader";
 import { DEFAULT_ALARM } from "@/domain/alarms";
 import { useAppStore } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
@@ -13,6 +15,12 @@ export default function AlarmScreen() {
   // Read once, so that a deleted alarm stays on screen while the editor closes.
   const [initialAlarm] = useState(id === "new" ? DEFAULT_ALARM : storedAlarm);
 
-  if (!initialAlarm) return <NoAlarmScreen title={t("alarms.missing.title")} message={t("alarms.missing.message")} />;
-  return <AlarmEditor initialAlarm={initialAlarm} />;
+  if (initialAlarm) return <AlarmEditor initialAlarm={initialAlarm} />;
+
+  return (
+    <Screen>
+      <StackHeader title={t("alarms.editTitle")} />
+      <NotFoundView icon="alarm" textKey="alarms.missing" tabName="alarms" />
+    </Screen>
+  );
 }

@@ -1,13 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { NoteEditor } from "@/components/notes/NoteEditor";
-import { Button } from "@/components/ui/Button";
-import { EmptyView } from "@/components/ui/EmptyView";
+import { NotFoundView } from "@/components/ui/NotFoundView";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { buildNewNote } from "@/domain/notes";
-import { openTab } from "@/hooks/navigation";
 import { usePlatform } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
 import { useServiceQuery } from "@/hooks/useServiceQuery";
@@ -35,16 +33,7 @@ export default function NoteScreen() {
     <Screen>
       <StackHeader title={t("notes.editor.heading")} />
       <QueryView query={query}>
-        {() => (
-          <EmptyView
-            icon="document-text"
-            tone="slate"
-            title={t("notes.missing.title")}
-            message={t("notes.missing.message")}
-          >
-            <Button label={t("notes.missing.action")} onPress={() => openTab("/notes")} />
-          </EmptyView>
-        )}
+        {() => <NotFoundView icon="document-text" textKey="notes.missing" tabName="notes" />}
       </QueryView>
     </Screen>
   );

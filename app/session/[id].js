@@ -1,11 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import { SessionEditor } from "@/components/sessions/SessionEditor";
-import { Button } from "@/components/ui/Button";
-import { EmptyView } from "@/components/ui/EmptyView";
+import { NotFoundView } from "@/components/ui/NotFoundView";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
-import { closeScreen } from "@/hooks/navigation";
 import { useLocale } from "@/hooks/useLocale";
 import { useServiceQuery } from "@/hooks/useServiceQuery";
 import { getNewSessionDetail, getSessionDetail } from "@/services/sessions.service";
@@ -25,13 +23,7 @@ export default function SessionScreen() {
   return (
     <Screen>
       <StackHeader title={t(isNew ? "stats.editor.newTitle" : "stats.editor.title")} />
-      <QueryView query={query}>
-        {() => (
-          <EmptyView icon="time" title={t("stats.editor.missingTitle")} message={t("stats.editor.missingMessage")}>
-            <Button label={t("common.close")} onPress={() => closeScreen("/stats")} />
-          </EmptyView>
-        )}
-      </QueryView>
+      <QueryView query={query}>{() => <NotFoundView icon="time" textKey="stats.missing" tabName="stats" />}</QueryView>
     </Screen>
   );
 }

@@ -1,13 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { TaskEditor } from "@/components/tasks/TaskEditor";
-import { Button } from "@/components/ui/Button";
-import { EmptyView } from "@/components/ui/EmptyView";
+import { NotFoundView } from "@/components/ui/NotFoundView";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { DEFAULT_TASK_FIELDS } from "@/domain/tasks";
-import { openTab } from "@/hooks/navigation";
 import { usePlatform } from "@/hooks/useApp";
 import { useLocale } from "@/hooks/useLocale";
 import { useServiceQuery } from "@/hooks/useServiceQuery";
@@ -48,11 +46,7 @@ function StoredTask({ taskId }) {
     <Screen>
       <StackHeader title={t("tasks.editor.title")} />
       <QueryView query={query}>
-        {() => (
-          <EmptyView icon="help" tone="slate" title={t("tasks.missing.title")} message={t("tasks.missing.message")}>
-            <Button label={t("common.notFound.action")} onPress={() => openTab("/")} />
-          </EmptyView>
-        )}
+        {() => <NotFoundView icon="checkbox" textKey="tasks.missing" tabName="tasks" />}
       </QueryView>
     </Screen>
   );
