@@ -22,7 +22,8 @@ const ZERO_COUNTS = { noteCount: 0, openTodoCount: 0, doneTodoCount: 0 };
 
 export default function NotesScreen() {
   const { t } = useLocale();
-  const { data: counts = ZERO_COUNTS } = useServiceQuery(countNotesAndTodos, {}, TOPICS);
+  const countsQuery = useServiceQuery(countNotesAndTodos, {}, TOPICS);
+  const counts = countsQuery.data ?? ZERO_COUNTS;
   // "notes", "search" or "todos". The text of each mode's field lives here, so that it survives a change of mode.
   const [mode, setMode] = useState("notes");
   const [noteText, setNoteText] = useState("");
@@ -32,6 +33,7 @@ export default function NotesScreen() {
 
   const noteCountLabel = t("notes.count", { count: counts.noteCount });
   const todoCountLabel = t("notes.todos.count", { count: counts.openTodoCount });
+  const subtitle = countsQuery.data ? `${noteCountLabel} · ${todoCountLabel}` : t("common.loading");
 
   function handleChangeMode(nextMode) {
     Keyboard.dismiss();
@@ -45,7 +47,7 @@ export default function NotesScreen() {
 
   return (
     <Screen isTab>
-      <TabHeader icon="document-text" title={t("common.tabs.notes")} subtitle={`${noteCountLabel} · ${todoCountLabel}`}>
+      <TabHeader icon="document-text" title={t("common.tabs.notes")} subtitle={subtitle}>
         {mode === "notes" && counts.noteCount > 0 && (
           <IconButton icon="search-outline" label={t("common.search")} onPress={() => setMode("search")} />
         )}
