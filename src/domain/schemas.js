@@ -10,13 +10,18 @@ export const LANGUAGES = ["system", "en", "fr"];
 export const WEEK_STARTS = ["mon", "sun"];
 
 const id = v.pipe(v.string(), v.nonEmpty());
+// SQLite returns text only up to its first NUL character, which would lose the rest.
+const text = v.pipe(
+  v.string(),
+  v.transform((value) => value.replaceAll("\0", "")),
+);
 const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 // The second v.string() rejects the null that normalizeTimestamp returns for invalid text.
 export const timestamp = v.pipe(v.string(), v.transform(normalizeTimestamp), v.string());
 
 const allowNull = (schema) => v.nullish(schema, null);
-const defineText = (maxLength) => v.pipe(v.string(), v.maxLength(maxLength));
-const defineRequiredText = (maxLength) => v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(maxLength));
+const defineText = (maxLength) => v.pipe(text, v.maxLength(maxLength));
+const defineRequiredText = (maxLength) => v.pipe(text, v.trim(), v.nonEmpty(), v.maxLength(maxLength));
 const defineInteger = ({ min, max }) => v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 
 export const categorySchema = v.object({

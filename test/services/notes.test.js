@@ -152,3 +152,11 @@ test("setNotePinned advances updatedAt, so that a merge keeps the change", async
     { pinned: true, updatedAt: "2027-01-14T08:41:00.000Z" },
   ]);
 });
+
+test("a note keeps the text that follows a pasted NUL character", async () => {
+  const context = await createTestContext();
+
+  await saveNote(context, buildNote({ body: "Page 1\0 Page 2" }));
+
+  expect(await readCollection(context, "notes")).toMatchObject([{ body: "Page 1 Page 2" }]);
+});
