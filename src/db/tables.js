@@ -66,7 +66,7 @@ export const notesTable = defineTable("notes", listFields(noteSchema), {
   searchFields: ["title", "body"],
 });
 export const todosTable = defineTable("todos", listFields(todoSchema), { booleanFields: ["done"] });
-export const calendarEventsTable = defineTable("calendar_events", listFields(calendarEventSchema));
+const calendarEventsTable = defineTable("calendar_events", listFields(calendarEventSchema));
 export const settingsTable = defineTable("settings", listFields(settingsSchema), { booleanFields: ["autoStartNext"] });
 export const timerStateTable = defineTable(
   "timer_state",

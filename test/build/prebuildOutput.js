@@ -3,7 +3,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { XML } from "expo/config-plugins";
 
-export function resolveOutput(relativePath) {
+function resolveOutput(relativePath) {
   return path.join(process.env.PREBUILD_DIRECTORY, relativePath);
 }
 

@@ -18,13 +18,13 @@ export function DayHeader({ day, nowMs }) {
 
   return (
     <SectionHeader
-      title={capitalize(formatDay(day.dateMs, nowMs, isWithinWeek ? "weekdayLong" : "weekdayDayMonth"))}
+      title={capitalizeText(formatDay(day.dateMs, nowMs, isWithinWeek ? "weekdayLong" : "weekdayDayMonth"))}
       detail={plannedMin > 0 ? formatMinutes(plannedMin) : null}
     />
   );
 }
 
 /** French weekday names are lowercase except at the start of a heading. */
-function capitalize(text) {
+function capitalizeText(text) {
   return text[0].toUpperCase() + text.slice(1);
 }

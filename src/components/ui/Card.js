@@ -43,7 +43,7 @@ export function RowGroupItem({ isFirst, isLast, children }) {
   );
 }
 
-export function Divider() {
+function Divider() {
   return <View style={useStyles(createStyles).divider} />;
 }
 
