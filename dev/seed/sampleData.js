@@ -7,6 +7,13 @@ import semester from "./semester.json";
 const DAILY_MINUTES = [150, 85, 135, 55, 130, 60, 125, 100, 75, 140, 50, 0, 110, 125, 45, 160, 90, 0, 25];
 const HISTORY_DAY_COUNT = 110;
 
+/** One completed task for each past day, from yesterday back. */
+const PAST_TASKS = Array.from({ length: HISTORY_DAY_COUNT }, (_, index) => {
+  const { title, ...fields } = semester.pastTaskSeries[index % semester.pastTaskSeries.length];
+  const seriesNumber = Math.ceil((HISTORY_DAY_COUNT - index) / semester.pastTaskSeries.length);
+  return { ...fields, id: `done-${index + 1}`, title: `${title} ${seriesNumber}`, completed: [-1 - index, "16:40"] };
+});
+
 /** Builds a semester around nowMs. In semester.json, a moment is [days from today, "HH:mm"]. */
 export function buildSampleData(nowMs) {
   const toInstant = ([dayOffset, time]) => toTimestamp(`${toLocalDate(addDays(nowMs, dayOffset))}T${time}`);
@@ -19,7 +26,7 @@ export function buildSampleData(nowMs) {
       color: getAccentHex(accent),
       ...timestamps,
     })),
-    tasks: semester.tasks.map(({ due, completed, ...task }) => ({
+    tasks: [...semester.tasks, ...PAST_TASKS].map(({ due, completed, ...task }) => ({
       notes: "",
       repeatDays: 0,
       hasSuccessor: false,
@@ -79,15 +86,13 @@ export function buildSampleData(nowMs) {
 
 /** Tops each past day up to DAILY_MINUTES with a session on a completed task. */
 function listHistorySessions() {
-  const completedTasks = semester.tasks.filter((task) => task.completed);
-
-  return Array.from({ length: HISTORY_DAY_COUNT }, (_, index) => {
+  return PAST_TASKS.map((task, index) => {
     const dayOffset = -1 - index;
     const listedMinutes = semester.sessions
       .filter(({ start }) => start[0] === dayOffset)
       .reduce((total, { minutes }) => total + minutes, 0);
     return {
-      taskId: completedTasks[index % completedTasks.length].id,
+      taskId: task.id,
       start: [dayOffset, "14:00"],
       minutes: DAILY_MINUTES[index % DAILY_MINUTES.length] - listedMinutes,
     };
