@@ -150,16 +150,26 @@ describe("import", () => {
 });
 
 describe("a damaged database", () => {
-  async function renderRecoveryScreen() {
+  async function renderRecoveryScreen({ hasSnapshot = true } = {}) {
     const app = await renderSettings();
     // The daily snapshot follows the start by 5 s.
-    await advanceTime(5000);
+    if (hasSnapshot) await advanceTime(5000);
     const connection = await app.platform.openDatabase();
     await connection.execAsync("DROP TABLE tasks");
     await app.restart();
     await pressButton("Restore your data");
     return app;
   }
+
+  test("is archived when a student with no backup starts over", async () => {
+    const { platform } = await renderRecoveryScreen({ hasSnapshot: false });
+
+    await pressButton("I have no backup");
+    await pressButton("Start over");
+
+    expect(screen.getByText("No tasks yet")).toBeOnTheScreen();
+    expect(platform.files.archiveDatabase).toHaveBeenCalledTimes(1);
+  });
 
   test("is restored from the daily snapshot", async () => {
     const app = await renderRecoveryScreen();

@@ -63,6 +63,9 @@ test("damaged database", async ({ page, t, openApp, captureScreen }) => {
   await captureScreen("recovery-error");
   await pressButton(page, t("backup.recovery.title"));
   await captureScreen("recovery-sources");
+  await pressButton(page, t("backup.recovery.startOver.offer"));
+  await captureScreen("recovery-start-over");
+  await pressButton(page, t("common.cancel"));
   await pickBackup(page, t("backup.recovery.chooseFile"), minimalBackup);
   await captureScreen("recovery-summary");
 });

@@ -13,6 +13,7 @@ import { listSnapshots } from "@/services/snapshots.service";
 import { CARD_GAP, SCREEN_MARGIN } from "@/theme/metrics";
 import { ImportStep } from "./ImportStep";
 import { SnapshotList } from "./SnapshotList";
+import { StartOverView } from "./StartOverView";
 
 /**
  * Rebuilds a damaged database from a snapshot or a backup file. It renders outside the router, so a Modal
@@ -42,16 +43,17 @@ export function RecoveryScreen({ platform, onRecovered, onClose }) {
             </ImportStep>
           </ScrollView>
         ) : (
-          <RecoverySources platform={platform} flow={flow} />
+          <RecoverySources platform={platform} flow={flow} onRecovered={onRecovered} />
         )}
       </ScreenFrame>
     </Modal>
   );
 }
 
-function RecoverySources({ platform, flow }) {
+function RecoverySources({ platform, flow, onRecovered }) {
   const { t } = useLocale();
   const [snapshots, setSnapshots] = useState(null);
+  const [isStartingOver, setIsStartingOver] = useState(false);
 
   useEffect(() => {
     // A backup file can still be restored when the snapshots cannot be listed.
@@ -59,6 +61,9 @@ function RecoverySources({ platform, flow }) {
   }, [platform]);
 
   if (snapshots === null) return null;
+  if (isStartingOver) {
+    return <StartOverView platform={platform} onArchived={onRecovered} onCancel={() => setIsStartingOver(false)} />;
+  }
 
   const pickButton = (
     <Button
@@ -77,6 +82,7 @@ function RecoverySources({ platform, flow }) {
         message={t("backup.recovery.withoutSnapshots.message")}
       >
         {pickButton}
+        <Button variant="plain" label={t("backup.recovery.startOver.offer")} onPress={() => setIsStartingOver(true)} />
       </EmptyView>
     );
   }
