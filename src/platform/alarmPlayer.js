@@ -1,15 +1,19 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
-import { Vibration } from "react-native";
+import { Platform, Vibration } from "react-native";
 import { VIBRATION_PATTERN } from "@/domain/alarms";
 import { createQueue } from "@/domain/queue";
 
-const SOUND_SOURCES = {
-  bells: require("../../assets/sounds/bells.wav"),
-  chime: require("../../assets/sounds/chime.wav"),
-  marimba: require("../../assets/sounds/marimba.wav"),
-  pulse: require("../../assets/sounds/pulse.wav"),
-  sunrise: require("../../assets/sounds/sunrise.wav"),
-};
+// Android plays the copies in res/raw. Metro drops the dead branch, which keeps 5 MB of assets out of that build.
+const SOUND_SOURCES =
+  Platform.OS === "android"
+    ? {}
+    : {
+        bells: require("../../assets/sounds/bells.wav"),
+        chime: require("../../assets/sounds/chime.wav"),
+        marimba: require("../../assets/sounds/marimba.wav"),
+        pulse: require("../../assets/sounds/pulse.wav"),
+        sunrise: require("../../assets/sounds/sunrise.wav"),
+      };
 
 /**
  * Loops an alarm's sound and vibration. On Android, expo-audio reaches only the media stream, which is often muted, so
