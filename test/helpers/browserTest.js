@@ -35,6 +35,11 @@ export const test = baseTest.extend({
     });
   },
 
+  /** failStatements() makes all later SQL fail. In a browser, expo-sqlite posts each statement to a worker. */
+  failStatements: async ({ page }, provide) => {
+    await provide(() => page.evaluate("Worker.prototype.postMessage = null"));
+  },
+
   /** captureScreen(name) writes screenshots/<variant>/<name>.png. */
   captureScreen: async ({ page }, provide, testInfo) => {
     await provide(async (name) => {

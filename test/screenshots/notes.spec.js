@@ -59,3 +59,11 @@ test("the notes of a task", async ({ page, t, openApp, captureScreen }) => {
   await page.getByRole("button", { name: t("notes.add") }).scrollIntoViewIfNeeded();
   await captureScreen("notes-task-section");
 });
+
+test("a failed autosave", async ({ page, t, openApp, failStatements, captureScreen }) => {
+  await openApp("/note/new");
+  await failStatements();
+  await page.getByLabel(t("notes.editor.body")).fill("Ask about question 4b");
+  await page.getByRole("button", { name: t("common.retry") }).waitFor();
+  await captureScreen("notes-editor-failed");
+});

@@ -86,3 +86,16 @@ test("damaged notes", async ({ page, t, openApp, captureScreen }) => {
   await pressButton(page, t("backup.recovery.title"));
   await captureScreen("recovery-snapshots");
 });
+
+test("a failed export and import", async ({ page, t, openApp, failStatements, captureScreen }) => {
+  await openApp("/settings");
+  await failStatements();
+  await pressButton(page, t("backup.export"));
+  await page.getByText(t("backup.exportFailed")).scrollIntoViewIfNeeded();
+  await captureScreen("backup-export-failed");
+
+  await pickBackup(page, t("backup.import"), minimalBackup);
+  await pressButton(page, t("backup.modes.merge.label"));
+  await page.getByText(t("backup.importFailed")).waitFor();
+  await captureScreen("backup-import-failed");
+});

@@ -19,14 +19,14 @@ test("render error", async ({ page, t, openApp, captureScreen }) => {
   await captureScreen("shell-render-error");
 });
 
-// In a browser, expo-sqlite posts each statement to a worker.
-test("failed and pending query", async ({ page, t, openApp, captureScreen }) => {
+test("failed and pending query", async ({ page, t, openApp, failStatements, captureScreen }) => {
   await openApp("/");
-  await page.evaluate("Worker.prototype.postMessage = null");
+  await failStatements();
   await page.getByRole("tab", { name: t("common.tabs.stats") }).click();
   await page.getByText(t("common.loadError.title")).waitFor();
   await captureScreen("shell-load-error");
 
+  // expo-sqlite's worker never receives the statement, so the query stays pending.
   await page.evaluate("Worker.prototype.postMessage = () => {}");
   await page.getByRole("tab", { name: t("common.tabs.notes") }).click();
   await page.getByRole("progressbar", { name: t("common.loading") }).waitFor();
